@@ -1,0 +1,85 @@
+/**
+ * The tables of the read-only content database.
+ *
+ * Integer keys (`*_key`) are valid within one content version only. `lemma_id` and `slots.code` are
+ * permanent. Within a language, `lemma_key` ascends with `frequency_rank`.
+ */
+export const CONTENT_SCHEMA = `
+  CREATE TABLE content_meta (
+    content_version INTEGER NOT NULL,
+    built_at TEXT NOT NULL
+  );
+
+  CREATE TABLE lemmas (
+    lemma_key INTEGER PRIMARY KEY,
+    lemma_id TEXT NOT NULL UNIQUE,
+    language TEXT NOT NULL,
+    frequency_rank INTEGER NOT NULL,
+    frequency_per_million REAL NOT NULL,
+    headword TEXT NOT NULL,
+    part_of_speech TEXT NOT NULL,
+    gender TEXT,
+    gloss TEXT NOT NULL,
+    -- JSON: the English inflections from which each form's gloss is composed.
+    gloss_inflections TEXT NOT NULL,
+    -- The share of the citation form, in the unit of forms.share_basis_points.
+    citation_share_basis_points INTEGER NOT NULL,
+    UNIQUE (language, frequency_rank)
+  );
+
+  -- The long columns, which only the lemma detail screen reads.
+  CREATE TABLE lemma_details (
+    lemma_key INTEGER PRIMARY KEY,
+    citation_suffix TEXT,
+    principal_parts TEXT NOT NULL, -- JSON
+    ipa TEXT NOT NULL,
+    audio_key TEXT,
+    etymology TEXT, -- JSON
+    definitions TEXT NOT NULL -- JSON
+  );
+
+  -- One row per feature combination of a deck. A noun's slot has the noun's gender as a feature
+  -- but not in its code, so that correcting a gender changes no form id.
+  CREATE TABLE slots (
+    slot_key INTEGER PRIMARY KEY,
+    language TEXT NOT NULL,
+    deck TEXT NOT NULL,
+    code TEXT NOT NULL,
+    tense TEXT, mood TEXT, voice TEXT, person TEXT, "case" TEXT,
+    number TEXT, gender TEXT, degree TEXT, variant TEXT
+  );
+  CREATE INDEX slots_by_deck ON slots (language, deck);
+  CREATE INDEX slots_by_code ON slots (code);
+
+  CREATE TABLE forms (
+    lemma_key INTEGER NOT NULL,
+    slot_key INTEGER NOT NULL,
+    study_order INTEGER NOT NULL,
+    text TEXT NOT NULL,
+    alternatives TEXT, -- separated by "|"
+    ending_index INTEGER,
+    is_common INTEGER NOT NULL,
+    -- The form's estimated share of its lemma's tokens, from 0 to 10,000.
+    share_basis_points INTEGER NOT NULL,
+    PRIMARY KEY (lemma_key, slot_key)
+  ) WITHOUT ROWID;
+
+  -- Many lemmas have the same set of slots. A deck filter is evaluated once per distinct set, so
+  -- that neither the queue nor a card count scans forms.
+  CREATE TABLE slot_sets (
+    slot_set_key INTEGER NOT NULL,
+    slot_key INTEGER NOT NULL,
+    PRIMARY KEY (slot_set_key, slot_key)
+  ) WITHOUT ROWID;
+
+  -- One row per lemma, deck and form scope ('common' or 'all') in which the lemma has a form.
+  CREATE TABLE deck_lemmas (
+    language TEXT NOT NULL,
+    deck TEXT NOT NULL,
+    form_scope TEXT NOT NULL,
+    frequency_rank INTEGER NOT NULL,
+    lemma_key INTEGER NOT NULL,
+    slot_set_key INTEGER NOT NULL,
+    PRIMARY KEY (language, deck, form_scope, frequency_rank)
+  ) WITHOUT ROWID;
+`;

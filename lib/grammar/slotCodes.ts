@@ -1,0 +1,50 @@
+import { FEATURE_NAMES, lookUpFeature, type Features, type FeatureTable } from './features';
+
+/** Form ids are stored in user databases and in iCloud, so these codes and their order are permanent. */
+const FEATURE_CODES: FeatureTable = {
+  tense: {
+    present: 'pres',
+    imperfect: 'impf',
+    future: 'fut',
+    futureContinuous: 'futcont',
+    aorist: 'aor',
+    perfect: 'perf',
+    pluperfect: 'plup',
+    futurePerfect: 'futperf',
+  },
+  mood: {
+    indicative: 'ind',
+    subjunctive: 'subj',
+    optative: 'opt',
+    conditional: 'cond',
+    imperative: 'imp',
+    infinitive: 'inf',
+    participle: 'ptcp',
+  },
+  voice: { active: 'act', middle: 'mid', passive: 'pass', mediopassive: 'mp' },
+  person: { first: '1', second: '2', third: '3' },
+  case: { nominative: 'nom', genitive: 'gen', dative: 'dat', accusative: 'acc', vocative: 'voc' },
+  number: { singular: 'sg', plural: 'pl' },
+  gender: { m: 'm', f: 'f', n: 'n' },
+  degree: { comparative: 'comp', superlative: 'sup' },
+  variant: { secondAorist: 'aor2', secondPerfect: 'perf2', weak: 'weak' },
+};
+
+const UNINFLECTED_SLOT_CODE = 'base';
+const FORM_ID_SEPARATOR = ':';
+
+/** Returns the permanent code of a paradigm cell, such as `aor.ind.act.3.pl`. */
+export function getSlotCode(features: Features): string {
+  const codes = FEATURE_NAMES.flatMap((name) => lookUpFeature(FEATURE_CODES, features, name) ?? []);
+  return codes.length === 0 ? UNINFLECTED_SLOT_CODE : codes.join('.');
+}
+
+/** Returns the permanent id of a form, such as `grc-luo:aor.ind.act.3.pl`. */
+export function createFormId(lemmaId: string, slotCode: string): string {
+  return `${lemmaId}${FORM_ID_SEPARATOR}${slotCode}`;
+}
+
+export function parseFormId(formId: string): { lemmaId: string; slotCode: string } {
+  const [lemmaId = '', slotCode = ''] = formId.split(FORM_ID_SEPARATOR);
+  return { lemmaId, slotCode };
+}

@@ -1,0 +1,94 @@
+import { readFileSync } from 'node:fs';
+import { relative } from 'node:path';
+
+import { parse, type Info } from 'csv-parse/sync';
+import { isNode, LineCounter, parseDocument } from 'yaml';
+import { z } from 'zod';
+
+/** The columns that every lexicon table has. Verb tables add `otherGlosses: z.string()`. */
+export const COMMON_COLUMNS = {
+  id: z.string().regex(/^(grc|el)(-[a-z0-9]+)+$/, 'expected an id such as "grc-luo" or "el-na-2"'),
+  headword: z
+    .string()
+    .regex(/^\p{Script=Greek}[\p{Script=Greek} ,’]*$/u, 'expected Greek letters')
+    .refine((headword) => headword === headword.normalize('NFC'), 'expected Unicode NFC'),
+  frequency: z
+    .string()
+    .regex(/^\d+(\.\d+)?$/, 'expected a non-negative number')
+    .transform(Number),
+  gloss: z.string().min(1, 'expected an English gloss'),
+  usage: z.string(),
+  etymology: z.string(),
+};
+
+/** A validated row with its `filePath:lineNumber`. */
+export type LocatedRow<Row> = Row & { location: string };
+
+interface ParsedLine {
+  record: string[];
+  info: Info;
+}
+
+function formatLocation(filePath: string, lineNumber: number): string {
+  return `${relative(process.cwd(), filePath)}:${lineNumber}`;
+}
+
+/** Reads a TSV file with a header row. Throws an error with the file, line and value of a bad cell. */
+export function readTable<Row extends object>(
+  filePath: string,
+  rowSchema: z.ZodType<Row>,
+): LocatedRow<Row>[] {
+  // The typings of csv-parse do not model the result of the `info` option.
+  const [header, ...lines] = parse(readFileSync(filePath), {
+    delimiter: '\t',
+    quote: false,
+    bom: true,
+    info: true,
+    relaxColumnCount: true,
+    skipEmptyLines: true,
+  }) as unknown as ParsedLine[];
+  const columnNames = header?.record ?? [];
+
+  return lines.map(({ record, info }) => {
+    const location = formatLocation(filePath, info.lines);
+    if (record.length > columnNames.length) {
+      throw new Error(`${location}: expected ${columnNames.length} cells, found ${record.length}`);
+    }
+    // Editors strip trailing tabs, so missing final cells are read as empty.
+    const cells = Object.fromEntries(columnNames.map((name, index) => [name, record[index] ?? '']));
+    const result = rowSchema.safeParse(cells);
+    if (!result.success) {
+      const problems = result.error.issues.map(({ path: [columnName], message }) =>
+        typeof columnName === 'string'
+          ? `invalid ${columnName} "${cells[columnName] ?? ''}": ${message}`
+          : message,
+      );
+      throw new Error(`${location}: ${problems.join('; ')}`);
+    }
+    return { ...result.data, location };
+  });
+}
+
+/** Reads a YAML file. Throws an error with the file, line and value of each bad node. */
+export function readYaml<Value>(filePath: string, schema: z.ZodType<Value>): Value {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(readFileSync(filePath, 'utf8'), { lineCounter });
+  const locateOffset = (offset: number): string =>
+    formatLocation(filePath, lineCounter.linePos(offset).line);
+
+  const [syntaxError] = document.errors;
+  if (syntaxError) {
+    throw new Error(`${locateOffset(syntaxError.pos[0])}: ${syntaxError.message}`);
+  }
+
+  const result = schema.safeParse(document.toJS(), { reportInput: true });
+  if (!result.success) {
+    const problems = result.error.issues.map(({ path, input, message }) => {
+      const node = [path, path.slice(0, -1)].map((keys) => document.getIn(keys, true)).find(isNode);
+      const location = locateOffset(node?.range?.[0] ?? 0);
+      return `${location}: invalid ${path.join('.')} ${JSON.stringify(input)}: ${message}`;
+    });
+    throw new Error(problems.join('\n'));
+  }
+  return result.data;
+}

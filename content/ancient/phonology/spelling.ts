@@ -1,0 +1,36 @@
+/**
+ * The engine works on marked spellings: NFC text with a macron on each long α, ι and υ, a hyphen
+ * before the ending, and a movable final consonant in parentheses, as in λῡ́-ουσι(ν).
+ */
+import type { InflectedForm } from '@/content/types';
+import type { Features } from '@/lib/grammar/features';
+import { BREVE, MACRON } from '@/lib/greek/diacritics';
+
+const LENGTH_MARK_PATTERN = new RegExp(`${MACRON}|${BREVE}`, 'g');
+const MOVABLE_CONSONANT_PATTERN = /\((.)\)$/;
+
+export function removeLengthMarks(word: string): string {
+  return word.normalize('NFD').replace(LENGTH_MARK_PATTERN, '').normalize('NFC');
+}
+
+function expandMovableConsonant(spelling: string): string[] {
+  if (!spelling.endsWith(')')) return [spelling];
+  return [
+    spelling.replace(MOVABLE_CONSONANT_PATTERN, ''),
+    spelling.replace(MOVABLE_CONSONANT_PATTERN, '$1'),
+  ];
+}
+
+/** Builds a paradigm cell from its marked spellings. The first one supplies the primary text. */
+export function createForm(features: Features, markedSpellings: readonly string[]): InflectedForm {
+  const spellings = markedSpellings.map(removeLengthMarks);
+  const texts = spellings.flatMap((spelling) => expandMovableConsonant(spelling.replace('-', '')));
+  const [text, ...alternatives] = new Set(texts);
+  if (text === undefined) {
+    throw new Error(`markedSpellings is empty for features ${JSON.stringify(features)}`);
+  }
+
+  const hyphenIndex = spellings[0]?.indexOf('-') ?? -1;
+  const isSegmented = hyphenIndex > 0 && hyphenIndex < text.length;
+  return { features, text, alternatives, endingIndex: isSegmented ? hyphenIndex : null };
+}

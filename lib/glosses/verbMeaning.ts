@@ -1,0 +1,82 @@
+import type { Features, Tense } from '@/lib/grammar/features';
+
+import type { VerbInflections, VerbSense } from './glossInflections';
+
+/** What a Greek verb form means, in the categories of English. */
+export interface VerbMeaning {
+  sense: VerbSense;
+  tense: Tense;
+  /** `benefactive` is the plain Ancient middle: "loosen for oneself". */
+  diathesis: 'active' | 'passive' | 'benefactive';
+}
+
+type VoiceMeaning = Omit<VerbMeaning, 'tense'>;
+
+/** The tenses of a perfect with present meaning: οἶδα "I know", ᾔδη "I knew". */
+const PRESENT_MEANING_TENSES: Partial<Record<Tense, Tense>> = {
+  perfect: 'present',
+  pluperfect: 'imperfect',
+  futurePerfect: 'future',
+};
+
+function createActiveMeaning(sense: VerbSense): VoiceMeaning {
+  return { sense, diathesis: 'active' };
+}
+
+function lacksActive(verb: VerbInflections, tense: Tense): boolean {
+  return verb.deponent !== undefined || verb.tensesWithoutActive?.includes(tense) === true;
+}
+
+function resolveMiddle(verb: VerbInflections, tense: Tense): VoiceMeaning {
+  const { main, middle } = verb.senses;
+  // Such a middle only supplies the missing tense: ἀκούω "I hear", ἀκούσομαι "I will hear".
+  if (lacksActive(verb, tense)) return createActiveMeaning(main);
+  if (middle) return createActiveMeaning(middle);
+  if (main.isIntransitive || main.isStative) return createActiveMeaning(main);
+  return { sense: main, diathesis: 'benefactive' };
+}
+
+function resolvePassive(verb: VerbInflections): VoiceMeaning {
+  const { main, middle, passive } = verb.senses;
+  if (passive) return createActiveMeaning(passive);
+  if (verb.deponent === 'passive' || main.isIntransitive)
+    return createActiveMeaning(middle ?? main);
+  return { sense: main, diathesis: 'passive' };
+}
+
+function resolveMediopassive(verb: VerbInflections): VoiceMeaning {
+  const { main, middle } = verb.senses;
+  return middle || verb.deponent ? createActiveMeaning(middle ?? main) : resolvePassive(verb);
+}
+
+function findPresentMeaningSense(verb: VerbInflections, features: Features): VerbSense | undefined {
+  const { perfect, secondPerfect } = verb.senses;
+  if (features.variant === 'secondPerfect' && secondPerfect) {
+    return secondPerfect.isStative ? secondPerfect : undefined;
+  }
+  return features.voice === 'active' || lacksActive(verb, 'perfect') ? perfect : undefined;
+}
+
+export function resolveVerbMeaning(verb: VerbInflections, features: Features): VerbMeaning {
+  const { tense = 'present', voice = 'active', variant } = features;
+
+  const presentMeaningTense = PRESENT_MEANING_TENSES[tense];
+  const presentMeaningSense = findPresentMeaningSense(verb, features);
+  if (presentMeaningTense && presentMeaningSense) {
+    return { ...createActiveMeaning(presentMeaningSense), tense: presentMeaningTense };
+  }
+
+  const variantSense = variant && variant !== 'weak' && verb.senses[variant];
+  if (variantSense) return { ...createActiveMeaning(variantSense), tense };
+
+  switch (voice) {
+    case 'active':
+      return { ...createActiveMeaning(verb.senses.main), tense };
+    case 'middle':
+      return { ...resolveMiddle(verb, tense), tense };
+    case 'passive':
+      return { ...resolvePassive(verb), tense };
+    case 'mediopassive':
+      return { ...resolveMediopassive(verb), tense };
+  }
+}

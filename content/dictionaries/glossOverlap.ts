@@ -1,0 +1,29 @@
+/** Words that occur in too many definitions to tell two homographs apart. */
+const STOP_WORDS = new Set(
+  'a an the to of be in on at for by with from up out off or and as it is one oneself s'.split(' '),
+);
+
+const SUFFIX_PATTERN = /(?<=[a-z]{3})(?:ing|ness|ily|ly|ies|ied|ed|es|e|s|y)$/;
+const STEM_LENGTH = 6;
+
+/** Folds inflections and British spellings, so that "honoured" matches "honor". */
+function getStem(word: string): string {
+  return word
+    .replace(/(?<=[a-z]{2})our/, 'or')
+    .replace(SUFFIX_PATTERN, '')
+    .slice(0, STEM_LENGTH);
+}
+
+function splitWords(text: string): string[] {
+  return text.toLowerCase().match(/[a-z]+/g) ?? [];
+}
+
+/** Returns the fraction, from 0 to 1, of the significant words of `gloss` that occur in `text`. */
+export function measureGlossOverlap(gloss: string, text: string): number {
+  const glossWords = splitWords(gloss);
+  const contentWords = glossWords.filter((word) => !STOP_WORDS.has(word));
+  const significantWords = contentWords.length > 0 ? contentWords : glossWords;
+  const textStems = new Set(splitWords(text).map(getStem));
+  const matchCount = significantWords.filter((word) => textStems.has(getStem(word))).length;
+  return matchCount === 0 ? 0 : matchCount / significantWords.length;
+}

@@ -1,0 +1,87 @@
+import type { PartOfSpeech } from '@/lib/grammar/categories';
+import type { Sense } from '@/lib/lexicon/definitions';
+
+import { getSynonymTarget, isInflectionTemplate, renderTemplate } from './templates';
+import { removeHiddenContent, renderWikitext, type Template } from './wikitext';
+
+/** The senses under one part-of-speech heading. */
+export interface WordSection {
+  /** Sections with the same index share an "Etymology N" heading, so they are one word. */
+  etymologyIndex: number;
+  /** The parts of speech under which the lexicon may list such a word. */
+  partsOfSpeech: PartOfSpeech[];
+  /** Those of "m", "f" and "n" that a noun's headword line gives. */
+  genders: string[];
+  senses: Sense[];
+  /** The words of which this one is an alternative form or a synonym. */
+  synonymTargets: string[];
+}
+
+const PARTS_OF_SPEECH_BY_HEADING: Record<string, PartOfSpeech[]> = {
+  Verb: ['verb'],
+  Noun: ['noun'],
+  'Proper noun': ['noun'],
+  Adjective: ['adjective', 'participle'],
+  Participle: ['adjective', 'participle'],
+  Numeral: ['adjective', 'other'],
+  Determiner: ['adjective', 'pronoun'],
+  Pronoun: ['pronoun'],
+  Article: ['article'],
+  Adverb: ['other'],
+  Conjunction: ['other'],
+  Preposition: ['other'],
+  Particle: ['other'],
+  Interjection: ['other'],
+  Phrase: ['other'],
+};
+
+const GREEK_SECTION_PATTERN = /(?:^|\n)==Greek==\s*(\n.*?)(?=\n==[^=]|$)/s;
+/** Lines with "#:" and "#*" are examples and quotations. */
+const SENSE_LINE_PATTERN = /^(#+)([^#:*].*)$/gm;
+
+function parseSenseLines(wikitext: string): Pick<WordSection, 'senses' | 'synonymTargets'> {
+  const senses: Sense[] = [];
+  const synonymTargets: string[] = [];
+  let hasMainSense = false;
+  for (const [, marker, line = ''] of wikitext.matchAll(SENSE_LINE_PATTERN)) {
+    const templates: Template[] = [];
+    const text = renderWikitext(line, (template) => {
+      templates.push(template);
+      return renderTemplate(template);
+    });
+    synonymTargets.push(...templates.flatMap((template) => getSynonymTarget(template) ?? []));
+
+    const hasEnglishText = /[a-z]/i.test(text.replace(/\(.*?\)/g, ''));
+    const isSense = hasEnglishText && !templates.some(isInflectionTemplate);
+    if (isSense) senses.push({ level: marker !== '#' && hasMainSense ? 2 : 1, text });
+    if (marker === '#') hasMainSense = isSense;
+  }
+  return { senses, synonymTargets };
+}
+
+function parseGenders(wikitext: string): string[] {
+  const headwordTemplate = /\{\{el-noun\|.*/.exec(wikitext)?.[0] ?? '';
+  const genderCodes = headwordTemplate.match(/(?<=[|=,])(?:mf|m|f|n)(?=bysense|[-|},])/g) ?? [];
+  return genderCodes.flatMap((code) => [...code]);
+}
+
+/** Returns the Modern Greek sections of an English Wiktionary page. */
+export function parsePage(wikitext: string): WordSection[] {
+  const greekWikitext = GREEK_SECTION_PATTERN.exec(wikitext)?.[1] ?? '';
+  const sections: WordSection[] = [];
+  let etymologyIndex = 0;
+  for (const block of removeHiddenContent(greekWikitext).split(/\n(?====)/)) {
+    const heading = /^=+\s*([^=]*?)\s*=/.exec(block)?.[1] ?? '';
+    if (heading.startsWith('Etymology')) etymologyIndex += 1;
+    const partsOfSpeech = PARTS_OF_SPEECH_BY_HEADING[heading];
+    if (partsOfSpeech) {
+      sections.push({
+        etymologyIndex,
+        partsOfSpeech,
+        genders: parseGenders(block),
+        ...parseSenseLines(block),
+      });
+    }
+  }
+  return sections;
+}

@@ -1,0 +1,64 @@
+import type { Template } from './wikitext';
+
+type TemplateRenderer = (positional: string[], named: Record<string, string>) => string;
+
+/** Labels that join their neighbors without a comma. */
+const LABEL_JOINER_PATTERN =
+  /(?:, |^)(?:_|(and|or|;)), |\b(usually|chiefly|often|sometimes|mostly|mainly|especially|also|very|now|slightly|mildly|somewhat), /g;
+
+function formatLabels(labels: string[]): string {
+  const text = labels.filter(Boolean).join(', ').replace(LABEL_JOINER_PATTERN, ' $1$2 ');
+  return `(${text})`;
+}
+
+function formatMention(word: string, gloss: string | undefined): string {
+  return gloss ? `${word} “${gloss}”` : word;
+}
+
+const TEMPLATE_RENDERERS: [names: string[], render: TemplateRenderer][] = [
+  [['lb', 'lbl', 'label'], ([, ...labels]) => formatLabels(labels)],
+  [['gloss', 'gl', 'qualifier', 'qual', 'q', 'qf', 'i', 'sense', 's'], formatLabels],
+  [
+    ['l', 'm', 'll', 'l-self', 'm-self', 'lang'],
+    ([, word = '', displayedWord, gloss], named) =>
+      formatMention(displayedWord || word, gloss ?? named.t),
+  ],
+  [
+    ['non-gloss', 'n-g', 'ng', 'ngd', 'taxfmt', 'taxlink', 'vern', 'nobr', 'big'],
+    ([text = '']) => text,
+  ],
+  [['w', 'glossary'], ([target = '', displayedText]) => displayedText || target],
+  [['el-UK-US'], ([britishWord = '', americanWord]) => americanWord ?? britishWord],
+  [['l-UK-US'], (wordParts) => wordParts.join('')],
+  [['frac'], (numbers) => numbers.join('/')],
+  [[','], () => ','],
+];
+
+/** Templates whose sense is that of another word. */
+const SYNONYM_TEMPLATE_PATTERN =
+  /^(?:alt form|alt ?sp|(?:alt|alternative|informal|archaic|obsolete|dated|rare) (?:form|spelling) of|syn(?:onym)? of)$/;
+/** Templates that describe a derived word, such as "diminutive of". */
+const DERIVATION_TEMPLATE_PATTERN =
+  /^(?:diminutive|augmentative|comparative|superlative|(?:passive )?participle|female equivalent|endearing form|ellipsis|clipping) of$/;
+const INFLECTION_TEMPLATE_PATTERN = /^(?:infl|inflection|plural|misspelling) of$/;
+
+/** Returns the word whose senses a line with `template` shares, if any. */
+export function getSynonymTarget({ name, positional }: Template): string | undefined {
+  if (name === 'form of') return positional[2];
+  return SYNONYM_TEMPLATE_PATTERN.test(name) ? positional[1] : undefined;
+}
+
+export function isInflectionTemplate({ name }: Template): boolean {
+  return INFLECTION_TEMPLATE_PATTERN.test(name);
+}
+
+/** Returns the text of a template. Categories, references and other unknown templates have none. */
+export function renderTemplate({ name, positional, named }: Template): string {
+  if (DERIVATION_TEMPLATE_PATTERN.test(name)) {
+    const [, word = '', , gloss] = positional;
+    // The further arguments of "participle of" are grammatical tags.
+    return `${name} ${formatMention(word, named.t ?? (name === 'participle of' ? undefined : gloss))}`;
+  }
+  const [, render] = TEMPLATE_RENDERERS.find(([names]) => names.includes(name)) ?? [];
+  return render?.(positional, named) ?? '';
+}

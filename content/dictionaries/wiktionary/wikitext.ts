@@ -1,0 +1,64 @@
+/** A template call whose arguments are already plain text. */
+export interface Template {
+  name: string;
+  positional: string[];
+  named: Record<string, string>;
+}
+
+const HIDDEN_CONTENT_PATTERN =
+  /<!--.*?-->|<ref[^>]*\/>|<ref[ >].*?<\/ref>|\[\[(?:Category|File|Image):[^\]]*\]\]/gs;
+const WIKILINK_PATTERN = /\[\[(?:[^[\]|]*\|)?(?:w:)?([^[\]|#]*)[^[\]]*\]\]/g;
+const EXTERNAL_LINK_PATTERN = /\[https?:\S* ?([^\]]*)\]/g;
+const INNERMOST_TEMPLATE_PATTERN = /\{\{([^{}]*)\}\}/g;
+/** Bold and italic quotes, HTML tags, and inline modifiers such as `<g:m>`. */
+const FORMATTING_PATTERN = /'{2,}|<\/?[a-z][^<>]*>/g;
+const ENTITIES: Record<string, string> = {
+  '&nbsp;': ' ',
+  '&emsp;': ' ',
+  '&amp;': '&',
+  '&mdash;': '—',
+  '&ndash;': '–',
+  '&hellip;': '…',
+};
+
+/** Removes comments, footnotes, categories and images, which may span several lines. */
+export function removeHiddenContent(wikitext: string): string {
+  return wikitext.replace(HIDDEN_CONTENT_PATTERN, '');
+}
+
+function parseTemplate(content: string): Template {
+  const [name = '', ...parameters] = content.split('|').map((part) => part.trim());
+  const template: Template = { name, positional: [], named: {} };
+  for (const parameter of parameters) {
+    const [, key, value = ''] = /^([\w-]+)=(.*)$/.exec(parameter) ?? [];
+    if (key === undefined) template.positional.push(parameter);
+    else template.named[key] = value;
+  }
+  return template;
+}
+
+function expandTemplates(text: string, renderTemplate: (template: Template) => string): string {
+  const expandedText = text.replace(INNERMOST_TEMPLATE_PATTERN, (_match, content: string) =>
+    renderTemplate(parseTemplate(content)),
+  );
+  return expandedText === text ? text : expandTemplates(expandedText, renderTemplate);
+}
+
+/** Returns one line of wikitext as plain text, without final punctuation. */
+export function renderWikitext(
+  line: string,
+  renderTemplate: (template: Template) => string,
+): string {
+  const unlinkedLine = line
+    .replace(WIKILINK_PATTERN, '$1')
+    .replace(EXTERNAL_LINK_PATTERN, '$1')
+    .replace(FORMATTING_PATTERN, '');
+  return expandTemplates(unlinkedLine, renderTemplate)
+    .replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? '')
+    .replace(/\(\s*\)/g, '')
+    .replace(/\s+/g, ' ')
+    .replace(/ (?=[,;:)])|(?<=\() /g, '')
+    .replace(/\),? \(/g, ', ')
+    .replace(/^[ ,;:]+|(?:[ ,;:]|(?<!\.|\betc)\.)+$/g, '')
+    .replace(/^(\([^()]*\)):/, '$1');
+}

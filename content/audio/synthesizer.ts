@@ -1,0 +1,37 @@
+import { createMp3Encoder } from 'wasm-media-encoders';
+
+import type { Language } from '@/lib/grammar/categories';
+
+import { convertToEspeakPhonemes } from './espeakPhonemes';
+
+const VOICES: Record<Language, string> = { modern: 'el', ancient: 'grc' };
+const WORDS_PER_MINUTE = 140;
+const BITRATE_KBPS = 24;
+const MAX_SAMPLE_AMPLITUDE = 32_768;
+
+/** Returns a function that speaks an IPA transcription as a complete MP3 file. */
+export async function createSynthesizer(language: Language): Promise<(ipa: string) => Buffer> {
+  // The package is an ES module.
+  const { default: loadEspeak } = await import('@echogarden/espeak-ng-emscripten');
+  const espeak = new (await loadEspeak()).eSpeakNGWorker();
+  espeak.set_voice(VOICES[language]);
+  espeak.set_rate(WORDS_PER_MINUTE);
+  const encoder = await createMp3Encoder();
+
+  return (ipa) => {
+    const samples: number[] = [];
+    espeak.synthesize(convertToEspeakPhonemes(ipa, language), (chunk) => {
+      chunk.forEach((sample) => samples.push(sample / MAX_SAMPLE_AMPLITUDE));
+      return false;
+    });
+    const audibleLength = samples.findLastIndex((sample) => sample !== 0) + 1;
+    if (audibleLength === 0) throw new Error(`eSpeak produced no sound for IPA "${ipa}"`);
+
+    encoder.configure({ sampleRate: espeak.get_samplerate(), channels: 1, bitrate: BITRATE_KBPS });
+    // The encoder reuses its output buffer, so the frames are copied before it is finalized.
+    const frames = Buffer.from(
+      encoder.encode([Float32Array.from(samples.slice(0, audibleLength))]),
+    );
+    return Buffer.concat([frames, encoder.finalize()]);
+  };
+}

@@ -9,6 +9,10 @@ export function getMirrorDirectory(): string {
   return process.env.DELTOS_SOURCES_DIRECTORY ?? DEFAULT_MIRROR_DIRECTORY;
 }
 
+export function hasMirror(): boolean {
+  return existsSync(getMirrorDirectory());
+}
+
 export function hasMirrorFile(relativePath: string): boolean {
   return existsSync(join(getMirrorDirectory(), relativePath));
 }

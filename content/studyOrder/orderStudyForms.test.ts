@@ -31,6 +31,21 @@ describe('orderStudyForms', () => {
     expect(listCommonTexts(forms)).toEqual(['δώρου', 'δώρῳ']);
   });
 
+  it('does not make the headword common after a particle', () => {
+    const forms = [
+      createForm('θα γράφω', { tense: 'futureContinuous' }),
+      createForm('θα γράψω', { tense: 'future' }),
+    ];
+    const options = {
+      headword: 'γράφω',
+      getWeight: () => 1,
+      commonCount: 2,
+      citationFeatures: null,
+    };
+
+    expect(listCommonTexts(orderStudyForms(forms, options))).toEqual(['θα γράψω']);
+  });
+
   it('adds the forms that isAlwaysCommon selects', () => {
     const isAlwaysCommon = (form) => form.features.case === 'dative';
 

@@ -18,6 +18,13 @@ function hasFeatures(form: InflectedForm, features: Features): boolean {
   return FEATURE_NAMES.every((name) => form.features[name] === features[name]);
 }
 
+/** A preceding particle does not count, since the learner does not type it: θα γράφω. */
+function isSpelledLikeHeadword({ text, alternatives }: InflectedForm, headword: string): boolean {
+  return [text, ...alternatives].some(
+    (spelling) => spelling === headword || spelling.endsWith(` ${headword}`),
+  );
+}
+
 /**
  * Returns a lemma's forms in new-card order: the common forms, then the others, each by descending
  * weight, then the citation form.
@@ -38,7 +45,7 @@ export function orderStudyForms(forms: InflectedForm[], options: StudyOrderOptio
     const isUninflected = hasFeatures(form, {});
     const isCitation =
       !isUninflected && citationFeatures !== null && hasFeatures(form, citationFeatures);
-    const isCandidate = !isCitation && text !== headword && !alternatives.includes(headword);
+    const isCandidate = !isCitation && !isSpelledLikeHeadword(form, headword);
     if (isCandidate) candidateCount += 1;
     const isCommon =
       isUninflected ||

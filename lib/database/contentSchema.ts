@@ -82,4 +82,29 @@ export const CONTENT_SCHEMA = `
     slot_set_key INTEGER NOT NULL,
     PRIMARY KEY (language, deck, form_scope, frequency_rank)
   ) WITHOUT ROWID;
+
+  -- The search keys of headwords, of their transliterations and of the words of their glosses.
+  CREATE TABLE search_terms (
+    language TEXT NOT NULL,
+    term TEXT NOT NULL,
+    lemma_key INTEGER NOT NULL,
+    PRIMARY KEY (language, term, lemma_key)
+  ) WITHOUT ROWID;
+
+  -- The search key of a form is a stem followed by an ending of the stem's ending set. Lemmas that
+  -- inflect alike share their sets, so the index has far fewer rows than there are forms.
+  CREATE TABLE search_stems (
+    language TEXT NOT NULL,
+    stem TEXT NOT NULL,
+    lemma_key INTEGER NOT NULL,
+    ending_set_key INTEGER NOT NULL,
+    PRIMARY KEY (language, stem, lemma_key)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE search_endings (
+    ending_set_key INTEGER NOT NULL,
+    ending TEXT NOT NULL,
+    slot_key INTEGER NOT NULL,
+    PRIMARY KEY (ending_set_key, ending, slot_key)
+  ) WITHOUT ROWID;
 `;

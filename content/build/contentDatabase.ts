@@ -1,0 +1,80 @@
+import { setImmediate } from 'node:timers/promises';
+
+import initSqlJs, { type Database } from 'sql.js';
+
+import { CONTENT_SCHEMA } from '@/lib/database/contentSchema';
+import type { Definition } from '@/lib/lexicon/definitions';
+
+import { resolveEtymologies } from '../etymology/resolveEtymologies';
+import { CONTENT_DATE } from './contentVersion';
+import { LemmaWriter } from './lemmaWriter';
+import type { RankedLemma } from './rankedLemmas';
+
+const PROGRESS_INTERVAL = 2_000;
+
+/** Returns a complete content database without dictionary definitions or audio keys. */
+export async function createContentDatabase(
+  lemmas: RankedLemma[],
+  contentVersion: number,
+  onProgress?: (lemmaCount: number) => void,
+): Promise<Database> {
+  const etymologiesById = resolveEtymologies(lemmas.map(({ entry }) => entry));
+  const database = new (await initSqlJs()).Database();
+  database.run(CONTENT_SCHEMA);
+  database.run('BEGIN');
+  database.run('INSERT INTO content_meta (content_version, built_at) VALUES (?, ?)', [
+    contentVersion,
+    CONTENT_DATE,
+  ]);
+
+  const lemmaWriter = new LemmaWriter(database);
+  for (const [index, lemma] of lemmas.entries()) {
+    try {
+      lemmaWriter.writeLemma(lemma, etymologiesById.get(lemma.entry.id));
+    } catch (error) {
+      throw addLocation(error, lemma.entry.location);
+    }
+    if ((index + 1) % PROGRESS_INTERVAL === 0) {
+      onProgress?.(index + 1);
+      // Yields to the event loop, so that a failed background task stops the build early.
+      await setImmediate();
+    }
+  }
+  database.run('COMMIT');
+  return database;
+}
+
+function addLocation(error: unknown, location: string): Error {
+  const message = error instanceof Error ? error.message : String(error);
+  return new Error(message.startsWith(location) ? message : `${location}: ${message}`, {
+    cause: error,
+  });
+}
+
+const LEMMA_ID_CONDITION = 'lemma_key = (SELECT lemma_key FROM lemmas WHERE lemma_id = ?)';
+
+export function writeDefinitionsAndAudioKeys(
+  database: Database,
+  definitionsById: Map<string, Definition[]>,
+  audioKeysById: Map<string, string>,
+): void {
+  const updateDefinitions = database.prepare(
+    `UPDATE lemma_details SET definitions = ? WHERE ${LEMMA_ID_CONDITION}`,
+  );
+  const updateAudioKey = database.prepare(
+    `UPDATE lemma_details SET audio_key = ? WHERE ${LEMMA_ID_CONDITION}`,
+  );
+  database.run('BEGIN');
+  for (const [id, definitions] of definitionsById)
+    updateDefinitions.run([JSON.stringify(definitions), id]);
+  for (const [id, audioKey] of audioKeysById) updateAudioKey.run([audioKey, id]);
+  database.run('COMMIT');
+}
+
+/** Compacts and closes the database, and returns the bytes of its file. */
+export function serializeDatabase(database: Database): Uint8Array {
+  database.run('VACUUM');
+  const bytes = database.export();
+  database.close();
+  return bytes;
+}

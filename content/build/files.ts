@@ -1,0 +1,31 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import { REPOSITORY_ROOT } from './paths';
+
+const INPUT_FILE_PATTERN = /(?<!\.test)\.(ts|tsv|yaml|json)$/;
+
+function listInputFiles(directory: string): string[] {
+  return readdirSync(join(REPOSITORY_ROOT, directory), { recursive: true, encoding: 'utf8' })
+    .filter((fileName) => INPUT_FILE_PATTERN.test(fileName))
+    .map((fileName) => join(directory, fileName))
+    .sort();
+}
+
+/** Returns a hash of `parameters`, the dependency versions, and the code and data in `directories`. */
+export function hashInputs(directories: string[], parameters: unknown): string {
+  const hash = createHash('sha256').update(JSON.stringify(parameters));
+  for (const filePath of ['package-lock.json', ...directories.flatMap(listInputFiles)]) {
+    hash.update(filePath).update(readFileSync(join(REPOSITORY_ROOT, filePath)));
+  }
+  return hash.digest('hex');
+}
+
+/** Creates the directory if needed. An interrupted write leaves no partial file at `filePath`. */
+export function writeFileAtomically(filePath: string, contents: string | Uint8Array): void {
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  mkdirSync(dirname(filePath), { recursive: true });
+  writeFileSync(temporaryPath, contents);
+  renameSync(temporaryPath, filePath);
+}

@@ -1,0 +1,102 @@
+import type { Database, Statement } from 'sql.js';
+
+import type { Language } from '@/lib/grammar/categories';
+import { createSearchKey } from '@/lib/greek/searchKey';
+import { getMainWord } from '@/lib/lexicon/searchMainWord';
+
+import { splitSenses } from '../glosses/glossColumns';
+import type { InflectedForm, LexiconEntry } from '../types';
+import { KeyRegistry } from './keyRegistry';
+import type { RankedLemma } from './rankedLemmas';
+import type { SlottedForm } from './slotWriter';
+import { listTransliterations } from './transliterate';
+
+/** These words find a lemma only if they are a whole sense of its gloss. */
+const GLOSS_STOP_WORDS = ['a', 'an', 'be', 'of', "one's", 'oneself', 'the', 'to'];
+
+interface SplitKey {
+  stem: string;
+  ending: string;
+}
+
+function listTerms({ headword, alternativeHeadwords, gloss }: LexiconEntry): Set<string> {
+  const headwords = [headword, ...alternativeHeadwords];
+  const senses = splitSenses(gloss.replace(/[()!?]/g, ''));
+  const glossWords = senses
+    .flatMap((sense) => sense.split(/[ -]/))
+    .filter((word) => word !== '' && !GLOSS_STOP_WORDS.includes(word));
+  const terms = [
+    ...headwords,
+    ...headwords.flatMap(listTransliterations),
+    ...senses,
+    ...glossWords,
+  ];
+  return new Set(terms.map(createSearchKey));
+}
+
+function splitKeyAt(key: string, index: number): SplitKey {
+  // A query is never split before its first letter, so a stem must not be empty.
+  return index > 0
+    ? { stem: key.slice(0, index), ending: key.slice(index) }
+    : { stem: key, ending: '' };
+}
+
+/** Any split gives the same search results. Splitting at the ending makes the index smallest. */
+function splitFormKeys(
+  { text, alternatives, endingIndex }: InflectedForm,
+  language: Language,
+): SplitKey[] {
+  const mainWord = getMainWord(text, language);
+  const stemLength = (endingIndex ?? 0) - text.lastIndexOf(mainWord);
+  const primary = splitKeyAt(createSearchKey(mainWord), stemLength);
+  const alternativeKeys = alternatives.map((alternative) => {
+    const key = createSearchKey(getMainWord(alternative, language));
+    const hasPrimaryStem = key.startsWith(primary.stem);
+    return splitKeyAt(
+      key,
+      hasPrimaryStem ? primary.stem.length : key.length - primary.ending.length,
+    );
+  });
+  return [primary, ...alternativeKeys];
+}
+
+/** Writes `search_terms`, `search_stems` and `search_endings`. */
+export class SearchIndexWriter {
+  private readonly endingSets = new KeyRegistry();
+  private readonly insertTerm: Statement;
+  private readonly insertStem: Statement;
+  private readonly insertEnding: Statement;
+
+  constructor(database: Database) {
+    this.insertTerm = database.prepare(
+      'INSERT INTO search_terms (language, term, lemma_key) VALUES (?, ?, ?)',
+    );
+    this.insertStem = database.prepare(
+      'INSERT INTO search_stems (language, stem, lemma_key, ending_set_key) VALUES (?, ?, ?, ?)',
+    );
+    // An alternative that differs from its form only in diacritics repeats a row.
+    this.insertEnding = database.prepare(
+      'INSERT OR IGNORE INTO search_endings (ending_set_key, ending, slot_key) VALUES (?, ?, ?)',
+    );
+  }
+
+  writeLemma({ lemmaKey, entry }: RankedLemma, forms: SlottedForm[]): void {
+    for (const term of listTerms(entry)) this.insertTerm.run([entry.language, term, lemmaKey]);
+
+    const endingsByStem = new Map<string, [ending: string, slotKey: number][]>();
+    for (const { form, slotKey } of forms) {
+      for (const { stem, ending } of splitFormKeys(form, entry.language)) {
+        const endings = endingsByStem.get(stem) ?? [];
+        endings.push([ending, slotKey]);
+        endingsByStem.set(stem, endings);
+      }
+    }
+
+    for (const [stem, endings] of endingsByStem) {
+      const endingSetKey = this.endingSets.getOrCreateKey(endings.join(), (key) => {
+        for (const [ending, slotKey] of endings) this.insertEnding.run([key, ending, slotKey]);
+      });
+      this.insertStem.run([entry.language, stem, lemmaKey, endingSetKey]);
+    }
+  }
+}

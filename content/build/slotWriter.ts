@@ -1,0 +1,91 @@
+import type { Database, Statement } from 'sql.js';
+
+import { DECKS, type Deck } from '@/lib/grammar/categories';
+import { FEATURE_NAMES, type Features } from '@/lib/grammar/features';
+import { getSlotCode } from '@/lib/grammar/slotCodes';
+
+import { isFeatureless } from '../glosses/deriveGlossInflections';
+import type { LexiconEntry, StudyForm } from '../types';
+import { KeyRegistry } from './keyRegistry';
+import type { RankedLemma } from './rankedLemmas';
+
+export interface SlottedForm {
+  form: StudyForm;
+  studyOrder: number;
+  deck: Deck;
+  slotKey: number;
+}
+
+function getDeck(entry: LexiconEntry, features: Features): Deck {
+  if (isFeatureless(features)) return 'other';
+  return features.mood === 'participle' ? 'participle' : entry.partOfSpeech;
+}
+
+/** Writes `slots`, `slot_sets` and `deck_lemmas`. */
+export class SlotWriter {
+  private readonly slots = new KeyRegistry();
+  private readonly slotSets = new KeyRegistry();
+  private readonly insertSlot: Statement;
+  private readonly insertSetMember: Statement;
+  private readonly insertDeckLemma: Statement;
+
+  constructor(database: Database) {
+    this.insertSlot = database.prepare(
+      `INSERT INTO slots (slot_key, language, deck, code, ${FEATURE_NAMES.map((name) => `"${name}"`).join()})
+       VALUES (?, ?, ?, ?, ${FEATURE_NAMES.map(() => '?').join()})`,
+    );
+    this.insertSetMember = database.prepare(
+      'INSERT INTO slot_sets (slot_set_key, slot_key) VALUES (?, ?)',
+    );
+    this.insertDeckLemma = database.prepare(
+      `INSERT INTO deck_lemmas (language, deck, form_scope, frequency_rank, lemma_key, slot_set_key)
+       VALUES (?, ?, ?, ?, ?, ?)`,
+    );
+  }
+
+  /** Returns the forms in `slotKey` order, and inserts each slot that no earlier lemma had. */
+  assignSlots(entry: LexiconEntry, forms: StudyForm[]): SlottedForm[] {
+    const usedCodes = new Set<string>();
+    const slottedForms = forms.map((form, studyOrder): SlottedForm => {
+      const code = getSlotCode(form.features);
+      if (usedCodes.has(code)) throw new Error(`"${entry.id}" has two forms in the slot "${code}"`);
+      usedCodes.add(code);
+
+      const deck = getDeck(entry, form.features);
+      const gender = deck === 'noun' ? entry.gender : form.features.gender;
+      const slotKey = this.slots.getOrCreateKey(
+        `${entry.language} ${deck} ${code} ${gender}`,
+        (key) => {
+          const features = { ...form.features, gender };
+          const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
+          this.insertSlot.run([key, entry.language, deck, code, ...featureValues]);
+        },
+      );
+      return { form, studyOrder, deck, slotKey };
+    });
+    return slottedForms.sort((first, second) => first.slotKey - second.slotKey);
+  }
+
+  writeDeckLemmas({ lemmaKey, frequencyRank, entry }: RankedLemma, forms: SlottedForm[]): void {
+    const formsByScope = { all: forms, common: forms.filter(({ form }) => form.isCommon) };
+    for (const [formScope, scopeForms] of Object.entries(formsByScope)) {
+      for (const deck of DECKS) {
+        const slotKeys = scopeForms
+          .filter((form) => form.deck === deck)
+          .map((form) => form.slotKey);
+        if (slotKeys.length === 0) continue;
+        const slotSetKey = this.slotSets.getOrCreateKey(slotKeys.join(), (key) => {
+          for (const slotKey of slotKeys) this.insertSetMember.run([key, slotKey]);
+        });
+        this.insertDeckLemma.run([
+          entry.language,
+          deck,
+          formScope,
+          frequencyRank,
+          lemmaKey,
+          slotSetKey,
+        ]);
+      }
+    }
+  }
+}

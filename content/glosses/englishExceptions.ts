@@ -1,0 +1,30 @@
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+import { readYaml } from '../lexicon/readTable';
+
+function createMapSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Map<string, Value>> {
+  return z.record(z.string(), valueSchema).transform((record) => new Map(Object.entries(record)));
+}
+
+const word = z.string();
+const wordSet = z.array(word).transform((words) => new Set(words));
+
+/** The facts of English that the inflection libraries lack or get wrong. */
+export const ENGLISH_EXCEPTIONS = readYaml(
+  join(__dirname, 'englishExceptions.yaml'),
+  z.strictObject({
+    verbs: createMapSchema(z.tuple([word, word, word, word])),
+    verbParaphrases: createMapSchema(word),
+    stativeVerbs: wordSet,
+    plurals: createMapSchema(word),
+    degrees: createMapSchema(z.tuple([word, word])),
+    periphrasticAdjectives: wordSet,
+    postpositiveAdjectives: wordSet,
+    prepositions: wordSet,
+    numerals: wordSet,
+    quantifiers: wordSet,
+    pronounNumbers: createMapSchema(z.tuple([word, word])),
+  }),
+);

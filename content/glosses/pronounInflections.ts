@@ -1,0 +1,64 @@
+import type { PronounForms, PronounInflections } from '@/lib/glosses/glossInflections';
+import type { Gender, GrammaticalNumber } from '@/lib/grammar/features';
+
+import { ENGLISH_EXCEPTIONS } from './englishExceptions';
+import { getFirstSense } from './glossColumns';
+
+/** The pronouns that change with gender. Each row is found by its masculine. */
+const GENDER_SERIES: Record<Gender, string>[] = [
+  { m: 'he', f: 'she', n: 'it' },
+  { m: 'himself', f: 'herself', n: 'itself' },
+  { m: 'who', f: 'who', n: 'which' },
+  { m: 'whoever', f: 'whoever', n: 'whatever' },
+  { m: 'someone', f: 'someone', n: 'something' },
+  { m: 'anyone', f: 'anyone', n: 'anything' },
+  { m: 'anyone at all', f: 'anyone at all', n: 'anything at all' },
+  { m: 'no one', f: 'no one', n: 'nothing' },
+  { m: 'nobody', f: 'nobody', n: 'nothing' },
+];
+
+/** The interrogative has another neuter than the relative, and only its whole gloss shows which it is. */
+const INTERROGATIVE = { gloss: 'who, what', series: { m: 'who', f: 'who', n: 'what' } };
+
+const CASE_FORMS: PronounForms[] = [
+  { subject: 'I', object: 'me', possessive: 'my' },
+  { subject: 'you', object: 'you', possessive: 'your' },
+  { subject: 'he', object: 'him', possessive: 'his' },
+  { subject: 'she', object: 'her', possessive: 'her' },
+  { subject: 'it', object: 'it', possessive: 'its' },
+  { subject: 'we', object: 'us', possessive: 'our' },
+  { subject: 'they', object: 'them', possessive: 'their' },
+  { subject: 'who', object: 'whom' },
+  { subject: 'whoever', object: 'whomever' },
+];
+
+/** Returns whether an adjective with this gloss is a numeral, a quantifier or a possessive. */
+export function isDeterminer(sense: string): boolean {
+  const { numerals, quantifiers, pronounNumbers } = ENGLISH_EXCEPTIONS;
+  const isNumeral = sense.split(' ').every((word) => numerals.has(word));
+  return isNumeral || quantifiers.has(sense) || pronounNumbers.has(sense);
+}
+
+function inflectPronoun(word: string, number: GrammaticalNumber): PronounForms {
+  const [singular, plural] = ENGLISH_EXCEPTIONS.pronounNumbers.get(word) ?? [word, word];
+  const subject = number === 'singular' ? singular : plural;
+  return CASE_FORMS.find((forms) => forms.subject === subject) ?? { subject, object: subject };
+}
+
+export function derivePronounInflections(gloss: string): PronounInflections {
+  const sense = getFirstSense(gloss);
+  const series =
+    gloss === INTERROGATIVE.gloss
+      ? INTERROGATIVE.series
+      : GENDER_SERIES.find(({ m }) => m === sense);
+  const inflectGenders = (number: GrammaticalNumber): Record<Gender, PronounForms> => ({
+    m: inflectPronoun(sense, number),
+    f: inflectPronoun(series?.f ?? sense, number),
+    n: inflectPronoun(series?.n ?? sense, number),
+  });
+  return {
+    kind: 'pronoun',
+    singular: inflectGenders('singular'),
+    plural: inflectGenders('plural'),
+  };
+}

@@ -1,3 +1,4 @@
+import type { Language } from './categories';
 import { FEATURE_NAMES, lookUpFeature, type Features, type FeatureTable } from './features';
 
 /** Form ids are stored in user databases and in iCloud, so these codes and their order are permanent. */
@@ -32,6 +33,13 @@ const FEATURE_CODES: FeatureTable = {
 
 const UNINFLECTED_SLOT_CODE = 'base';
 const FORM_ID_SEPARATOR = ':';
+const ANCIENT_LEMMA_ID_PREFIX = 'grc-';
+
+interface FormIdParts {
+  language: Language;
+  lemmaId: string;
+  slotCode: string;
+}
 
 /** Returns the permanent code of a paradigm cell, such as `aor.ind.act.3.pl`. */
 export function getSlotCode(features: Features): string {
@@ -44,7 +52,8 @@ export function createFormId(lemmaId: string, slotCode: string): string {
   return `${lemmaId}${FORM_ID_SEPARATOR}${slotCode}`;
 }
 
-export function parseFormId(formId: string): { lemmaId: string; slotCode: string } {
+export function parseFormId(formId: string): FormIdParts {
   const [lemmaId = '', slotCode = ''] = formId.split(FORM_ID_SEPARATOR);
-  return { lemmaId, slotCode };
+  const language = lemmaId.startsWith(ANCIENT_LEMMA_ID_PREFIX) ? 'ancient' : 'modern';
+  return { language, lemmaId, slotCode };
 }

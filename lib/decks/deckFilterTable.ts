@@ -1,0 +1,49 @@
+import type { Database, Transaction } from '@/lib/database/database';
+import { DECKS, type Language } from '@/lib/grammar/categories';
+import { enqueueRecord } from '@/lib/sync/outbox';
+import { getNextUpdatedAt } from '@/lib/sync/timestamps';
+import type { SqlReader } from '@/services/database';
+
+import { createDefaultDeckFilter, deckFilterSchema, type DeckFilter } from './deckFilter';
+
+/** Returns the filter of each deck in `DECKS` order, with the default for one that was never saved. */
+export async function readDeckFilters(
+  reader: SqlReader,
+  language: Language,
+): Promise<DeckFilter[]> {
+  const rows = await reader.queryRows<{ value: string }>(
+    'SELECT value FROM deck_filters WHERE language = ?',
+    [language],
+  );
+  const savedFilters = rows.map((row) => JSON.parse(row.value) as DeckFilter);
+  return DECKS.map(
+    (deck) =>
+      savedFilters.find((filter) => filter.deck === deck) ??
+      createDefaultDeckFilter(language, deck),
+  );
+}
+
+/** Stores `filter` unchanged, without queueing it for sync. */
+export function writeDeckFilter(
+  transaction: Transaction,
+  filter: DeckFilter,
+  updatedAt: number,
+): Promise<void> {
+  return transaction.runStatement(
+    'REPLACE INTO deck_filters (language, deck, value, updated_at) VALUES (?, ?, ?, ?)',
+    [filter.language, filter.deck, JSON.stringify(filter), updatedAt],
+  );
+}
+
+/** Rejects, and writes nothing, if `filter` is invalid. */
+export function saveDeckFilter(database: Database, filter: DeckFilter, now: Date): Promise<void> {
+  return database.runInTransaction(async (transaction) => {
+    const [previous] = await transaction.queryRows<{ updated_at: number }>(
+      'SELECT updated_at FROM deck_filters WHERE language = ? AND deck = ?',
+      [filter.language, filter.deck],
+    );
+    const updatedAt = await getNextUpdatedAt(transaction, previous?.updated_at, now);
+    await writeDeckFilter(transaction, deckFilterSchema.parse(filter), updatedAt);
+    await enqueueRecord(transaction, 'deckFilter', `${filter.language}.${filter.deck}`);
+  });
+}

@@ -1,0 +1,30 @@
+import type { CardState } from '@/lib/scheduling/card';
+
+/** The three columns of the count line and of the deck table. */
+export const QUEUE_KINDS = ['new', 'learning', 'due'] as const;
+export type QueueKind = (typeof QUEUE_KINDS)[number];
+export type QueueCounts = Record<QueueKind, number>;
+
+export const QUEUE_KIND_BY_STATE: Record<CardState, QueueKind> = {
+  new: 'new',
+  learning: 'learning',
+  relearning: 'learning',
+  review: 'due',
+};
+
+export interface QueueHead {
+  /** The form to show next, or null if the queue is empty. */
+  formId: string | null;
+  /** The remaining cards, `formId` included. */
+  counts: QueueCounts;
+}
+
+/** The source of a review session's cards. */
+export interface CardQueue {
+  /** `gradedFormIds` lists the session's grades so far, oldest first, without undone ones. */
+  readHead(now: Date, gradedFormIds: string[]): Promise<QueueHead>;
+}
+
+export function getTotalCount(counts: QueueCounts): number {
+  return counts.new + counts.learning + counts.due;
+}

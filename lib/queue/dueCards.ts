@@ -1,0 +1,99 @@
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
+import { createFilterParameters, FILTER_TABLES } from '@/lib/decks/filterSql';
+import type { Deck } from '@/lib/grammar/categories';
+import { getStudyDayStart } from '@/lib/scheduling/studyDay';
+import type { SqlReader, SqlValue } from '@/services/database';
+
+import type { StudyScope } from './studyScope';
+
+const LEARN_AHEAD_MINUTES = 20;
+
+/**
+ * A review card's `due` is 04:00 in the time zone in which it was graded. After travel that is
+ * another local hour, so the card belongs to the study day whose start is nearest.
+ */
+const TIME_ZONE_TOLERANCE_HOURS = 12;
+
+const IS_ELIGIBLE = `
+  cards.language = $language AND state != 'new'
+  AND +slot_key IN matching_slots
+  AND frequency_rank <= (SELECT max_rank FROM filters WHERE filters.deck = cards.deck)
+  AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS})`;
+
+/** A review card of today or earlier, or a learning card within the learn-ahead limit. */
+const IS_QUEUED = `
+  due <= max($reviewCutoff, $learningCutoff)
+  AND due <= iif(state = 'review', $reviewCutoff, $learningCutoff)`;
+
+export interface QueuedCardCounts {
+  deck: Deck;
+  reviewCount: number;
+  learningCount: number;
+  /** How many of `learningCount` are not due yet. */
+  learnAheadCount: number;
+}
+
+export function countQueuedCards(
+  reader: SqlReader,
+  scope: StudyScope,
+  now: Date,
+): Promise<QueuedCardCounts[]> {
+  return reader.queryRows<QueuedCardCounts>(
+    `WITH ${FILTER_TABLES}
+     SELECT deck,
+            sum(state = 'review') AS reviewCount,
+            sum(state != 'review') AS learningCount,
+            sum(state != 'review' AND due > $now) AS learnAheadCount
+     FROM cards WHERE ${IS_QUEUED} AND ${IS_ELIGIBLE}
+     GROUP BY deck`,
+    createParameters(scope, now),
+  );
+}
+
+export interface QueuedCard {
+  formId: string;
+  /** False for a learning card that is shown early only if nothing else is left. */
+  isDue: boolean;
+}
+
+/** Returns the first `limit` queued cards, ordered by due date. */
+export async function readQueuedCards(
+  reader: SqlReader,
+  scope: StudyScope,
+  now: Date,
+  limit: number,
+): Promise<QueuedCard[]> {
+  const rows = await reader.queryRows<{ form_id: string; is_due: number }>(
+    `WITH ${FILTER_TABLES}
+     SELECT form_id, state = 'review' OR due <= $now AS is_due
+     FROM cards WHERE ${IS_QUEUED} AND ${IS_ELIGIBLE}
+     ORDER BY due, frequency_rank LIMIT $limit`,
+    { ...createParameters(scope, now), $limit: limit },
+  );
+  return rows.map((row) => ({ formId: row.form_id, isDue: row.is_due === 1 }));
+}
+
+/** Returns the earliest `due` of the started cards in `scope`, or null if there are none. */
+export async function readEarliestDue(
+  reader: SqlReader,
+  scope: StudyScope,
+): Promise<number | null> {
+  const [row] = await reader.queryRows<{ due: number }>(
+    `WITH ${FILTER_TABLES} SELECT due FROM cards WHERE ${IS_ELIGIBLE} ORDER BY due LIMIT 1`,
+    createFilterParameters(scope.language, scope.filters),
+  );
+  return row?.due ?? null;
+}
+
+function createParameters(scope: StudyScope, now: Date): Record<string, SqlValue> {
+  const toleranceEnd = addHours(getStudyDayStart(now), TIME_ZONE_TOLERANCE_HOURS);
+  return {
+    ...createFilterParameters(scope.language, scope.filters),
+    $now: now.getTime(),
+    $reviewCutoff: Math.max(now.getTime(), toleranceEnd.getTime()),
+    $learningCutoff: addMinutes(now, LEARN_AHEAD_MINUTES).getTime(),
+  };
+}

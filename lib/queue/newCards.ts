@@ -1,0 +1,152 @@
+import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
+import type { DeckFilter } from '@/lib/decks/deckFilter';
+import { createFilterParameters, FILTER_TABLES } from '@/lib/decks/filterSql';
+import type { Deck, Language } from '@/lib/grammar/categories';
+import { createFormId } from '@/lib/grammar/slotCodes';
+import { getStudyDayStart } from '@/lib/scheduling/studyDay';
+import type { SqlReader } from '@/services/database';
+
+import { allocateNewCards, type LemmaQuota } from './newCardQuotas';
+import type { StudyScope } from './studyScope';
+
+export interface NewCard {
+  formId: string;
+  deck: Deck;
+}
+
+interface UnstartedLemma {
+  lemmaKey: number;
+  availableCount: number;
+}
+
+/** Returns the new cards that remain for the study day of `now`, in study order. */
+export async function readNewCards(
+  reader: SqlReader,
+  scope: StudyScope,
+  newPerDay: number,
+  now: Date,
+): Promise<NewCard[]> {
+  const startedLemmaKeys = await readLemmaKeysStartedToday(reader, scope.language, now);
+  const allowance = newPerDay - startedLemmaKeys.length;
+  if (allowance <= 0) return [];
+
+  // Each lemma supplies at least one card, unless it has reached its limit today.
+  const lemmaLimit = allowance + new Set(startedLemmaKeys).size;
+  const lemmas = await readUnstartedLemmas(reader, scope, lemmaLimit);
+  const supplies = lemmas.map((lemma) => ({
+    ...lemma,
+    startedTodayCount: startedLemmaKeys.filter((key) => key === lemma.lemmaKey).length,
+  }));
+  return readUnstartedForms(reader, scope, allocateNewCards(supplies, allowance));
+}
+
+export async function hasUnstartedForms(reader: SqlReader, scope: StudyScope): Promise<boolean> {
+  const lemmas = await readUnstartedLemmas(reader, scope, 1);
+  return lemmas.length > 0;
+}
+
+/** Returns one lemma key per card that had its first grade today. An archived card's key is null. */
+async function readLemmaKeysStartedToday(
+  reader: SqlReader,
+  language: Language,
+  now: Date,
+): Promise<(number | null)[]> {
+  const rows = await reader.queryRows<{ lemma_key: number | null }>(
+    `SELECT lemma_key FROM cards WHERE form_id IN (
+       SELECT form_id FROM review_logs
+       WHERE language = ? AND reviewed_at >= ? AND reviewed_at < ? AND previous_state = 'new'
+     )`,
+    [language, getStudyDayStart(now).getTime(), getStudyDayStart(now, 1).getTime()],
+  );
+  return rows.map((row) => row.lemma_key);
+}
+
+/** Returns the `limit` most frequent lemmas that have an eligible form which is not started. */
+async function readUnstartedLemmas(
+  reader: SqlReader,
+  scope: StudyScope,
+  limit: number,
+): Promise<UnstartedLemma[]> {
+  // A verb occurs in two decks, Verbs and Participles.
+  const countsByLemmaKey = new Map<number, number>();
+  for (const filter of scope.filters) {
+    for (const { lemmaKey, availableCount } of await readUnstartedDeckLemmas(
+      reader,
+      filter,
+      limit,
+    )) {
+      countsByLemmaKey.set(lemmaKey, (countsByLemmaKey.get(lemmaKey) ?? 0) + availableCount);
+    }
+  }
+  return [...countsByLemmaKey]
+    .map(([lemmaKey, availableCount]) => ({ lemmaKey, availableCount }))
+    .sort((first, second) => first.lemmaKey - second.lemmaKey)
+    .slice(0, limit);
+}
+
+/** Subtracts each lemma's matching cards from its matching slots, which needs no row of `forms`. */
+function readUnstartedDeckLemmas(
+  reader: SqlReader,
+  filter: DeckFilter,
+  limit: number,
+): Promise<UnstartedLemma[]> {
+  return reader.queryRows<UnstartedLemma>(
+    `WITH ${FILTER_TABLES},
+     matching_slot_sets AS (
+       SELECT slot_set_key FROM (SELECT DISTINCT slot_set_key FROM scoped_lemmas) AS scoped_sets
+       WHERE EXISTS (
+         SELECT 1 FROM slot_sets
+         WHERE slot_sets.slot_set_key = scoped_sets.slot_set_key AND +slot_key IN matching_slots
+       )
+     )
+     SELECT lemma_key AS lemmaKey,
+       (SELECT count(*) FROM slot_sets
+        WHERE slot_sets.slot_set_key = deck_lemmas.slot_set_key AND +slot_key IN matching_slots)
+       - (SELECT count(*) FROM cards
+          WHERE cards.lemma_key = deck_lemmas.lemma_key AND +slot_key IN matching_slots
+            AND state != 'new' AND (is_common OR $formScope = 'all')) AS availableCount
+     FROM deck_lemmas
+     WHERE language = $language AND deck = $deck AND form_scope = $formScope
+       AND frequency_rank <= $maxRank AND slot_set_key IN matching_slot_sets
+       AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS}) AND availableCount > 0
+     ORDER BY frequency_rank LIMIT $limit`,
+    {
+      ...createFilterParameters(filter.language, [filter]),
+      $deck: filter.deck,
+      $formScope: filter.formScope,
+      $maxRank: filter.maxRank,
+      $limit: limit,
+    },
+  );
+}
+
+/** Returns the first `cardCount` eligible, unstarted forms of each lemma in `quotas`. */
+async function readUnstartedForms(
+  reader: SqlReader,
+  scope: StudyScope,
+  quotas: LemmaQuota[],
+): Promise<NewCard[]> {
+  const rows = await reader.queryRows<{ lemma_id: string; code: string; deck: Deck }>(
+    `WITH ${FILTER_TABLES},
+     quotas AS MATERIALIZED (
+       SELECT value ->> 'lemmaKey' AS lemma_key, value ->> 'cardCount' AS card_count
+       FROM json_each($quotas)
+     ),
+     unstarted_forms AS (
+       SELECT forms.lemma_key, card_count, code, deck,
+              row_number() OVER (PARTITION BY forms.lemma_key ORDER BY study_order) AS position
+       FROM quotas CROSS JOIN forms USING (lemma_key) CROSS JOIN slots USING (slot_key)
+       WHERE +forms.slot_key IN matching_slots
+         AND (is_common OR deck IN (SELECT deck FROM filters WHERE form_scope = 'all'))
+         AND NOT EXISTS (
+           SELECT 1 FROM cards
+           WHERE cards.lemma_key = forms.lemma_key AND cards.slot_key = forms.slot_key
+             AND state != 'new'
+         )
+     )
+     SELECT lemma_id, code, deck FROM unstarted_forms CROSS JOIN lemmas USING (lemma_key)
+     WHERE position <= card_count ORDER BY lemma_key, position`,
+    { ...createFilterParameters(scope.language, scope.filters), $quotas: JSON.stringify(quotas) },
+  );
+  return rows.map((row) => ({ formId: createFormId(row.lemma_id, row.code), deck: row.deck }));
+}

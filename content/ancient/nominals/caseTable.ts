@@ -2,76 +2,71 @@ import type { InflectedForm } from '@/content/types';
 import { FEATURE_VALUES } from '@/lib/grammar/features';
 import type { Case, Features, Gender, GrammaticalNumber } from '@/lib/grammar/features';
 
-import { findAccent, placePersistentAccent, removeAccent } from '../phonology/accent';
 import { createForm } from '../phonology/spelling';
-import { countSyllables } from '../phonology/syllables';
 
 /**
- * The endings or the marked spellings of one gender. The variants in a cell are separated by ", ",
+ * The endings or the marked spellings of one gender. The variants in a cell are separated by " / ",
  * with the primary one first. A cell that is not in use is absent.
  */
 export type CaseTable = Record<GrammaticalNumber, Partial<Record<Case, string>>>;
 export type GenderTables = Partial<Record<Gender, CaseTable>>;
 
-export const VARIANT_SEPARATOR = ', ';
+const VARIANT_SEPARATOR = ' / ';
 
-/** Returns a table with `transform` applied to each variant of each cell. */
-export function mapCaseTable(
-  table: CaseTable,
-  transform: (variant: string, grammaticalCase: Case) => string,
+export function splitVariants(cell: string | undefined): string[] {
+  return cell ? cell.split(VARIANT_SEPARATOR) : [];
+}
+
+/** Builds a table from the variants of each cell. A cell without variants is left out. */
+export function createCaseTable(
+  getVariants: (number: GrammaticalNumber, grammaticalCase: Case) => string[],
 ): CaseTable {
-  const mappedTable: CaseTable = { singular: {}, plural: {} };
+  const table: CaseTable = { singular: {}, plural: {} };
   for (const number of FEATURE_VALUES.number) {
     for (const grammaticalCase of FEATURE_VALUES.case) {
-      const cell = table[number][grammaticalCase];
-      if (cell === undefined) continue;
-      mappedTable[number][grammaticalCase] = cell
-        .split(VARIANT_SEPARATOR)
-        .map((variant) => transform(variant, grammaticalCase))
-        .join(VARIANT_SEPARATOR);
+      const variants = getVariants(number, grammaticalCase);
+      if (variants.length > 0) table[number][grammaticalCase] = variants.join(VARIANT_SEPARATOR);
     }
   }
-  return mappedTable;
+  return table;
 }
 
-export function isGenitiveOrDative(grammaticalCase: Case): boolean {
-  return grammaticalCase === 'genitive' || grammaticalCase === 'dative';
+/** Returns a table whose cells have the variants of all `tables`, in that order. */
+export function mergeCaseTables(tables: CaseTable[]): CaseTable {
+  return createCaseTable((number, grammaticalCase) =>
+    tables.flatMap((table) => splitVariants(table[number][grammaticalCase])),
+  );
 }
 
-/**
- * Attaches `endings` to `stem`. An ending that is written with an accent keeps it. Otherwise the
- * accent persists on the syllable where `stem` has it, or falls on the ending if `stem` has none.
- * An accented long ultima takes the circumflex in the genitive and dative (Smyth 176).
- * A hyphen in `stem` starts the highlighted ending earlier.
- */
-export function attachEndings(stem: string, endings: CaseTable): CaseTable {
-  const prefix = removeAccent(stem.includes('-') ? stem : `${stem}-`);
-  const accentIndex = findAccent(stem)?.syllableIndex ?? countSyllables(stem);
-  return mapCaseTable(endings, (ending, grammaticalCase) => {
-    const word = `${prefix}${ending}`;
-    if (findAccent(ending) !== null) return word;
-    const ultimaAccent = isGenitiveOrDative(grammaticalCase) ? 'circumflex' : 'acute';
-    return placePersistentAccent(word, accentIndex, { ultimaAccent });
-  });
+export function mergeGenderTables(paradigms: GenderTables[]): Required<GenderTables> {
+  const mergeGender = (gender: Gender): CaseTable =>
+    mergeCaseTables(paradigms.flatMap((tables) => tables[gender] ?? []));
+  return { m: mergeGender('m'), f: mergeGender('f'), n: mergeGender('n') };
+}
+
+/** Returns `table` with the cells of `overrides` in the position of its own. */
+export function overrideCells(table: CaseTable, overrides: Partial<CaseTable> = {}): CaseTable {
+  return {
+    singular: { ...table.singular, ...overrides.singular },
+    plural: { ...table.plural, ...overrides.plural },
+  };
 }
 
 /** Returns one form per cell of a table of marked spellings, each with `features` added. */
-export function listCaseForms(table: CaseTable, features: Features = {}): InflectedForm[] {
+export function listCaseForms(table: Partial<CaseTable>, features: Features = {}): InflectedForm[] {
   const forms: InflectedForm[] = [];
   for (const number of FEATURE_VALUES.number) {
     for (const grammaticalCase of FEATURE_VALUES.case) {
-      const cell = table[number][grammaticalCase];
-      if (cell === undefined) continue;
-      const cellFeatures = { ...features, case: grammaticalCase, number };
-      forms.push(createForm(cellFeatures, cell.split(VARIANT_SEPARATOR)));
+      const spellings = splitVariants(table[number]?.[grammaticalCase]);
+      if (spellings.length === 0) continue;
+      forms.push(createForm({ ...features, case: grammaticalCase, number }, spellings));
     }
   }
   return forms;
 }
 
 export function listGenderForms(tables: GenderTables, features: Features = {}): InflectedForm[] {
-  return FEATURE_VALUES.gender.flatMap((gender) => {
-    const table = tables[gender];
-    return table === undefined ? [] : listCaseForms(table, { ...features, gender });
-  });
+  return FEATURE_VALUES.gender.flatMap((gender) =>
+    listCaseForms(tables[gender] ?? {}, { ...features, gender }),
+  );
 }

@@ -16,15 +16,16 @@ export const ENGLISH_EXCEPTIONS = readYaml(
   join(__dirname, 'englishExceptions.yaml'),
   z.strictObject({
     verbs: createMapSchema(z.tuple([word, word, word, word])),
+    doublingVerbs: wordSet,
     verbParaphrases: createMapSchema(word),
     stativeVerbs: wordSet,
     plurals: createMapSchema(word),
     degrees: createMapSchema(z.tuple([word, word])),
-    periphrasticAdjectives: wordSet,
+    suffixedAdjectives: wordSet,
     postpositiveAdjectives: wordSet,
     prepositions: wordSet,
     numerals: wordSet,
-    quantifiers: wordSet,
+    determiners: wordSet,
     pronounNumbers: createMapSchema(z.tuple([word, word])),
   }),
 );

@@ -2,9 +2,100 @@
 
 # base: [third person, past, past participle, present participle]
 verbs:
+  be: [is, was, been, being]
   bear: [bears, bore, borne, bearing]
+  befall: [befalls, befell, befallen, befalling]
+  beget: [begets, begot, begotten, begetting]
+  behold: [beholds, beheld, beheld, beholding]
+  benefit: [benefits, benefited, benefited, benefiting]
+  beset: [besets, beset, beset, besetting]
+  bestride: [bestrides, bestrode, bestridden, bestriding]
+  bet: [bets, bet, bet, betting]
+  bid: [bids, bade, bidden, bidding]
+  bivouac: [bivouacs, bivouacked, bivouacked, bivouacking]
+  foreknow: [foreknows, foreknew, foreknown, foreknowing]
+  forgo: [forgoes, forwent, forgone, forgoing]
+  forswear: [forswears, forswore, forsworn, forswearing]
+  frolic: [frolics, frolicked, frolicked, frolicking]
+  mimic: [mimics, mimicked, mimicked, mimicking]
+  panic: [panics, panicked, panicked, panicking]
+  relay: [relays, relayed, relayed, relaying]
+  rend: [rends, rent, rent, rending]
+  shine: [shines, shone, shone, shining]
+  singe: [singes, singed, singed, singeing]
+  slit: [slits, slit, slit, slitting]
+  smite: [smites, smote, smitten, smiting]
+  spit: [spits, spat, spat, spitting]
+  stink: [stinks, stank, stunk, stinking]
   strike: [strikes, struck, struck, striking]
-  travel: [travels, traveled, traveled, traveling]
+  sweat: [sweats, sweated, sweated, sweating]
+  traffic: [traffics, trafficked, trafficked, trafficking]
+
+# Verbs of several syllables that double their last consonant: admitted, admitting.
+doublingVerbs:
+  [
+    abet,
+    abhor,
+    acquit,
+    admit,
+    allot,
+    annul,
+    begin,
+    combat,
+    commit,
+    compel,
+    concur,
+    confer,
+    control,
+    debar,
+    defer,
+    deter,
+    dispel,
+    embed,
+    emit,
+    entrap,
+    equip,
+    excel,
+    expel,
+    extol,
+    forbid,
+    forget,
+    format,
+    impel,
+    incur,
+    infer,
+    kidnap,
+    occur,
+    offset,
+    omit,
+    outbid,
+    outrun,
+    outstrip,
+    outwit,
+    overlap,
+    overrun,
+    overstep,
+    overtop,
+    patrol,
+    permit,
+    prefer,
+    program,
+    propel,
+    rebel,
+    rebut,
+    recur,
+    refer,
+    regret,
+    remit,
+    repel,
+    reset,
+    submit,
+    transfer,
+    transmit,
+    unplug,
+    unwrap,
+    upset,
+  ]
 
 # Glosses that have no full conjugation, and the phrase that is conjugated instead.
 verbParaphrases:
@@ -36,16 +127,208 @@ stativeVerbs:
 
 # singular: plural
 plurals:
-  person: people
+  gulf: gulfs
+  mosquito: mosquitoes
+  stigma: stigmas
+  veto: vetoes
+  virus: viruses
+  waltz: waltzes
 
 # positive: [comparative, superlative]
 degrees:
   bad: [worse, worst]
   far: [farther, farthest]
   good: [better, best]
+  little: [less, least]
+  many: [more, most]
+  much: [more, most]
 
-# Short adjectives that nevertheless take "more" and "most".
-periphrasticAdjectives: [just, like, real, right, wrong]
+# Adjectives that take -er and -est. All others take "more" and "most".
+suffixedAdjectives:
+  [
+    angry,
+    bald,
+    big,
+    black,
+    blond,
+    bloody,
+    blue,
+    blunt,
+    bold,
+    brave,
+    brief,
+    bright,
+    broad,
+    bulky,
+    busy,
+    calm,
+    cheap,
+    clean,
+    clear,
+    clever,
+    close,
+    clumsy,
+    coarse,
+    cold,
+    cool,
+    crazy,
+    cruel,
+    cute,
+    damp,
+    dark,
+    deadly,
+    dear,
+    deep,
+    dense,
+    dim,
+    dirty,
+    dry,
+    dull,
+    early,
+    easy,
+    empty,
+    faint,
+    fair,
+    fast,
+    fat,
+    few,
+    fierce,
+    filthy,
+    fine,
+    firm,
+    fit,
+    flat,
+    foul,
+    free,
+    fresh,
+    friendly,
+    full,
+    funny,
+    gentle,
+    glad,
+    gloomy,
+    grand,
+    grave,
+    gray,
+    great,
+    greedy,
+    green,
+    hairy,
+    happy,
+    hard,
+    harsh,
+    hasty,
+    healthy,
+    heavy,
+    high,
+    holy,
+    hot,
+    humble,
+    hungry,
+    juicy,
+    keen,
+    kind,
+    large,
+    late,
+    lazy,
+    lean,
+    light,
+    lively,
+    long,
+    loose,
+    loud,
+    lovely,
+    low,
+    lucky,
+    mad,
+    manly,
+    mean,
+    mighty,
+    mild,
+    muddy,
+    narrow,
+    nasty,
+    naughty,
+    near,
+    neat,
+    needy,
+    new,
+    nice,
+    nimble,
+    noble,
+    noisy,
+    old,
+    pale,
+    plain,
+    poor,
+    pretty,
+    proud,
+    pure,
+    quick,
+    quiet,
+    rare,
+    red,
+    rich,
+    ripe,
+    rough,
+    round,
+    rude,
+    sad,
+    safe,
+    salty,
+    scarce,
+    sexy,
+    shallow,
+    sharp,
+    shiny,
+    short,
+    shrewd,
+    shy,
+    sick,
+    silly,
+    simple,
+    slim,
+    slow,
+    small,
+    smart,
+    smooth,
+    soft,
+    steep,
+    stiff,
+    stout,
+    straight,
+    strange,
+    strict,
+    strong,
+    sturdy,
+    sunny,
+    sure,
+    sweet,
+    swift,
+    tall,
+    tame,
+    tasty,
+    thick,
+    thin,
+    thirsty,
+    tight,
+    tiny,
+    tough,
+    'true',
+    ugly,
+    warm,
+    weak,
+    wealthy,
+    weighty,
+    wet,
+    white,
+    wide,
+    wild,
+    wise,
+    witty,
+    worthy,
+    young,
+  ]
 
 # Adjectives that cannot precede their noun.
 postpositiveAdjectives: [afraid, akin, alike, alive, alone, ashamed, asleep, awake, aware]
@@ -59,8 +342,11 @@ prepositions:
     after,
     against,
     among,
+    apart,
     around,
+    as,
     at,
+    away,
     before,
     behind,
     below,
@@ -68,6 +354,7 @@ prepositions:
     between,
     beyond,
     by,
+    down,
     for,
     from,
     in,
@@ -75,15 +362,19 @@ prepositions:
     like,
     near,
     of,
-    off,
-    on,
+    'off',
+    'on',
+    out,
     over,
     than,
     that,
     through,
     to,
+    together,
     toward,
     under,
+    up,
+    upon,
     who,
     with,
     within,
@@ -102,6 +393,8 @@ numerals:
     eight,
     nine,
     ten,
+    thirteen,
+    fourteen,
     twenty,
     thirty,
     forty,
@@ -112,33 +405,58 @@ numerals:
   ]
 
 # Adjectives that are glossed like pronouns, with neither "the" nor "one".
-quantifiers: [any, both, enough, none, several, some]
+determiners:
+  [
+    all,
+    any,
+    both,
+    each,
+    enough,
+    fewer,
+    his,
+    his own,
+    less,
+    more,
+    most,
+    my,
+    neither,
+    none,
+    one and a half,
+    our,
+    several,
+    some,
+    their,
+    their own,
+    your,
+  ]
 
-# Pronouns and quantifiers that change with number. gloss: [singular, plural]
+# Pronouns and determiners that change with number. gloss: [singular, plural]
 pronounNumbers:
-  all: [all, all]
+  I: [I, we]
   another: [another, others]
-  each: [each, each]
+  as much as: [as much as, as many as]
   every: [every one, all]
   few: [little, few]
+  he: [he, they]
+  herself: [herself, themselves]
+  himself: [himself, themselves]
   how many: [how much, how many]
   how much: [how much, how many]
-  as much as: [as much as, as many as]
+  it: [it, they]
+  itself: [itself, themselves]
   many: [much, many]
   much: [much, many]
   myself: [myself, ourselves]
-  so much: [so much, so many]
-  such: [such a one, such ones]
-  that: [that, those]
-  this: [this, these]
-  yourself: [yourself, yourselves]
-  I: [I, we]
-  he: [he, they]
+  no one: [no one, none]
+  self: [self, selves]
   she: [she, they]
-  it: [it, they]
-  himself: [himself, themselves]
-  herself: [herself, themselves]
-  itself: [itself, themselves]
+  so much: [so much, so many]
   someone: [someone, some]
   something: [something, some things]
-  no one: [no one, none]
+  such: [such a one, such ones]
+  such as this: [such as this, such as these]
+  that: [that, those]
+  this: [this, these]
+  thousand: [a thousand, a thousand]
+  very much: [very much, very many]
+  yourself: [yourself, yourselves]

@@ -1,33 +1,11 @@
-import nlp from 'compromise';
-import type { EnglishVerbsIrregular } from 'english-verbs-irregular';
 import irregularVerbs from 'english-verbs-irregular/dist/verbs.json';
 
 import type { VerbForms } from '@/lib/glosses/glossInflections';
-import { BE } from '@/lib/glosses/verbPhrase';
 
 import { ENGLISH_EXCEPTIONS } from './englishExceptions';
+import { appendSuffix } from './englishSpelling';
 
-interface Conjugation {
-  PresentTense: string;
-  PastTense: string;
-  Gerund: string;
-}
-
-const formsByBase = new Map<string, VerbForms>([[BE.base, BE]]);
-
-function deriveVerbForms(base: string): VerbForms {
-  const [regular] = nlp.tokenize(base).tag('Infinitive').verbs().conjugate() as Conjugation[];
-  if (!regular) throw new Error(`"${base}" cannot be conjugated as an English verb`);
-  const [irregular = []] = (irregularVerbs as EnglishVerbsIrregular)[base] ?? [];
-  const [past = regular.PastTense, pastParticiple = past] = irregular;
-  return {
-    base,
-    thirdPerson: regular.PresentTense,
-    past,
-    pastParticiple,
-    presentParticiple: regular.Gerund,
-  };
-}
+const PAST_FORMS_BY_BASE = new Map<string, string[][]>(Object.entries(irregularVerbs));
 
 /** Returns the forms of a one-word English verb. */
 export function conjugateVerb(base: string): VerbForms {
@@ -36,7 +14,13 @@ export function conjugateVerb(base: string): VerbForms {
     const [thirdPerson, past, pastParticiple, presentParticiple] = exception;
     return { base, thirdPerson, past, pastParticiple, presentParticiple };
   }
-  const forms = formsByBase.get(base) ?? deriveVerbForms(base);
-  formsByBase.set(base, forms);
-  return forms;
+  const [past = appendSuffix(base, 'ed'), pastParticiple = past] =
+    PAST_FORMS_BY_BASE.get(base)?.[0] ?? [];
+  return {
+    base,
+    thirdPerson: appendSuffix(base, 's'),
+    past,
+    pastParticiple,
+    presentParticiple: appendSuffix(base, 'ing'),
+  };
 }

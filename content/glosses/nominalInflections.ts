@@ -1,13 +1,16 @@
-import nlp from 'compromise';
 import pluralize from 'pluralize';
 
-import type { AdjectiveInflections, NounInflections } from '@/lib/glosses/glossInflections';
+import type {
+  AdjectiveInflections,
+  DegreeForms,
+  NounInflections,
+} from '@/lib/glosses/glossInflections';
 
 import { ENGLISH_EXCEPTIONS } from './englishExceptions';
+import { appendSuffix } from './englishSpelling';
 import type { UsageFlag } from './glossColumns';
 
-/** The two-syllable adjectives with these endings take -er and -est: happy, narrow, noble. */
-const COMPARABLE_DISYLLABLE_PATTERN = /([^aeiou]y|ow|[^aeiou]le)$/;
+const IN_LAW_SUFFIX = '-in-law';
 
 /** Returns the index of the preposition that ends the head of a phrase, or -1. */
 function findPrepositionIndex(words: string[]): number {
@@ -17,6 +20,7 @@ function findPrepositionIndex(words: string[]): number {
 }
 
 function pluralizeNoun(noun: string): string {
+  if (noun.endsWith(IN_LAW_SUFFIX)) return noun.replace(IN_LAW_SUFFIX, `s${IN_LAW_SUFFIX}`);
   return ENGLISH_EXCEPTIONS.plurals.get(noun) ?? pluralize.plural(noun);
 }
 
@@ -34,28 +38,11 @@ export function deriveNounInflections(singular: string, flags: UsageFlag[]): Nou
   return { kind: 'noun', singular, plural };
 }
 
-function takesDegreeSuffixes(adjective: string): boolean {
-  if (!/^[a-z]+$/.test(adjective) || ENGLISH_EXCEPTIONS.periphrasticAdjectives.has(adjective)) {
-    return false;
-  }
-  const withoutSilentE = adjective.replace(/(?<![^aeiou]l)e$/, '');
-  const syllableCount = withoutSilentE.match(/[aeiou]+y?|y(?![aeou])/g)?.length;
-  return (
-    syllableCount === 1 || (syllableCount === 2 && COMPARABLE_DISYLLABLE_PATTERN.test(adjective))
-  );
-}
-
-function deriveDegrees(
-  positive: string,
-): Pick<AdjectiveInflections, 'comparative' | 'superlative'> {
+export function deriveDegrees(positive: string): DegreeForms {
   const exception = ENGLISH_EXCEPTIONS.degrees.get(positive);
   if (exception) return { comparative: exception[0], superlative: exception[1] };
-  if (!takesDegreeSuffixes(positive)) return {};
-  const [forms] = nlp.tokenize(positive).tag('Adjective').adjectives().conjugate() as {
-    Comparative: string;
-    Superlative: string;
-  }[];
-  return { comparative: forms?.Comparative, superlative: forms?.Superlative };
+  if (!ENGLISH_EXCEPTIONS.suffixedAdjectives.has(positive)) return {};
+  return { comparative: appendSuffix(positive, 'er'), superlative: appendSuffix(positive, 'est') };
 }
 
 export function deriveAdjectiveInflections(

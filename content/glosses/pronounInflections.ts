@@ -3,6 +3,7 @@ import type { Gender, GrammaticalNumber } from '@/lib/grammar/features';
 
 import { ENGLISH_EXCEPTIONS } from './englishExceptions';
 import { getFirstSense } from './glossColumns';
+import { deriveDegrees } from './nominalInflections';
 
 /** The pronouns that change with gender. Each row is found by its masculine. */
 const GENDER_SERIES: Record<Gender, string>[] = [
@@ -34,15 +35,16 @@ const CASE_FORMS: PronounForms[] = [
 
 /** Returns whether an adjective with this gloss is a numeral, a quantifier or a possessive. */
 export function isDeterminer(sense: string): boolean {
-  const { numerals, quantifiers, pronounNumbers } = ENGLISH_EXCEPTIONS;
+  const { numerals, determiners, pronounNumbers } = ENGLISH_EXCEPTIONS;
   const isNumeral = sense.split(' ').every((word) => numerals.has(word));
-  return isNumeral || quantifiers.has(sense) || pronounNumbers.has(sense);
+  return isNumeral || determiners.has(sense) || pronounNumbers.has(sense);
 }
 
 function inflectPronoun(word: string, number: GrammaticalNumber): PronounForms {
   const [singular, plural] = ENGLISH_EXCEPTIONS.pronounNumbers.get(word) ?? [word, word];
   const subject = number === 'singular' ? singular : plural;
-  return CASE_FORMS.find((forms) => forms.subject === subject) ?? { subject, object: subject };
+  const caseForms = CASE_FORMS.find((forms) => forms.subject === subject);
+  return caseForms ?? { subject, object: subject, ...deriveDegrees(subject) };
 }
 
 export function derivePronounInflections(gloss: string): PronounInflections {

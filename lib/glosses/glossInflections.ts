@@ -1,4 +1,4 @@
-import type { Gender, Tense } from '@/lib/grammar/features';
+import type { Degree, Gender, Tense } from '@/lib/grammar/features';
 
 export interface VerbForms {
   base: string;
@@ -44,17 +44,17 @@ export interface NounInflections {
   plural: string;
 }
 
-export interface AdjectiveInflections {
+/** A degree that is formed with "more" or "most" is absent. */
+export type DegreeForms = Partial<Record<Degree, string>>;
+
+export interface AdjectiveInflections extends DegreeForms {
   kind: 'adjective';
   positive: string;
-  /** Absent if the degree is formed with "more" or "most". */
-  comparative?: string;
-  superlative?: string;
   /** Set if the adjective follows its noun: "one worthy of praise". */
   isPostpositive?: true;
 }
 
-export interface PronounForms {
+export interface PronounForms extends DegreeForms {
   subject: string;
   object: string;
   possessive?: string;

@@ -43,9 +43,10 @@ export function composePronounGloss(
   language: Language,
 ): string {
   const { number = 'singular', gender = 'm', case: grammaticalCase = 'nominative' } = features;
-  const { subject, object, possessive } = pronoun[number][gender];
+  const { subject, object, possessive, ...degreeForms } = pronoun[number][gender];
+  const degreeForm = features.degree && degreeForms[features.degree];
   if (grammaticalCase === 'nominative' || grammaticalCase === 'vocative') {
-    return markCase(subject, features, language);
+    return markCase(degreeForm ?? subject, features, language);
   }
   // The Modern weak genitive (μου) is both the possessive and the indirect object.
   const isWeakGenitive = features.variant === 'weak' && grammaticalCase === 'genitive';
@@ -53,5 +54,5 @@ export function composePronounGloss(
     return `${possessive}, to ${object}`;
   }
   const preposition = CASE_PREPOSITIONS[grammaticalCase];
-  return preposition ? `${preposition} ${object}` : object;
+  return [preposition, degreeForm ?? object].filter(Boolean).join(' ');
 }

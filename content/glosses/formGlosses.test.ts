@@ -1,0 +1,191 @@
+import { composeFormGloss } from '@/lib/glosses/composeFormGloss';
+import { FEATURE_NAMES, FEATURE_VALUES } from '@/lib/grammar/features';
+
+import { deriveGlossInflections } from './deriveGlossInflections';
+
+/** Parses feature values separated by spaces, such as "aorist active third plural". */
+function parseFeatures(description) {
+  const findName = (value) => FEATURE_NAMES.find((name) => FEATURE_VALUES[name].includes(value));
+  const values = description.split(' ').filter(Boolean);
+  return Object.fromEntries(values.map((value) => [findName(value), value]));
+}
+
+const ACTIVE_CELLS = ['present active', 'future active', 'aorist active', 'perfect active'];
+const verb = (gloss, columns) => ({ partOfSpeech: 'verb', gloss, cells: ACTIVE_CELLS, ...columns });
+const nominal = (partOfSpeech, gloss, columns) => ({
+  partOfSpeech,
+  gloss,
+  cells: ['nominative', 'nominative comparative'],
+  ...columns,
+});
+
+const LEXICON = {
+  modern: {
+    βρέχει: verb('rain', { usage: 'impersonal intransitive' }),
+    γράφω: verb('write'),
+    έρχομαι: verb('come', { usage: 'intransitive' }),
+    θυμάμαι: verb('remember', { usage: 'stative' }),
+    μπορώ: verb('be able'),
+    πρέπει: verb('be necessary', { usage: 'impersonal' }),
+    σηκώνω: verb('lift', { otherGlosses: 'passive=get up' }),
+    φοβάμαι: verb('be afraid'),
+    εγώ: nominal('pronoun', 'I'),
+    ένας: nominal('article', 'a'),
+    καλός: nominal('adjective', 'good'),
+    φίλος: nominal('noun', 'friend'),
+  },
+  ancient: {
+    αἰτιάομαι: verb('accuse', {
+      cells: ['present mediopassive', 'aorist middle', 'aorist passive'],
+    }),
+    ἀκούω: verb('hear', { cells: ['present active', 'future middle', 'aorist active'] }),
+    ἀπολογέομαι: verb('defend oneself'),
+    βούλομαι: verb('want', { usage: 'stative' }),
+    γιγνώσκω: verb("make up one's mind"),
+    ἐπιτελέω: verb('carry out'),
+    ἵστημι: verb('set up', { otherGlosses: 'secondAorist=stand; perfect=stand' }),
+    λύω: verb('loosen'),
+    οἶδα: verb('know', { cells: ['perfect active'] }),
+    πείθω: verb('persuade', { otherGlosses: 'middle=obey; secondPerfect=trust' }),
+    στρατεύω: verb('campaign', { usage: 'intransitive' }),
+    φοβέομαι: verb('be afraid'),
+    ἀνήρ: nominal('noun', 'man'),
+    ἀξιέπαινος: nominal('adjective', 'worthy of praise'),
+    ἐγώ: nominal('pronoun', 'I'),
+    ἱερός: nominal('adjective', 'holy'),
+    καί: nominal('other', 'and, also', { cells: [''] }),
+    καλός: nominal('adjective', 'beautiful'),
+    λόγος: nominal('noun', 'word, reason'),
+    ὁ: nominal('article', 'the'),
+    ὅς: nominal('pronoun', 'who, which'),
+    οὗτος: nominal('pronoun', 'this'),
+    παῖς: nominal('noun', 'child'),
+    πᾶς: nominal('adjective', 'all, every'),
+    πολύς: nominal('adjective', 'much, many'),
+    ῥάκος: nominal('noun', 'piece of cloth'),
+    τίς: nominal('pronoun', 'who, what'),
+    τριακόσιοι: nominal('adjective', 'three hundred'),
+    χρυσός: nominal('noun', 'gold', { usage: 'mass' }),
+  },
+};
+
+function deriveInflections(headword, { cells, ...columns }) {
+  return deriveGlossInflections(
+    { headword, usage: '', otherGlosses: '', ...columns },
+    cells.map(parseFeatures),
+  );
+}
+
+function glossForm(language, headword, description) {
+  const storedJson = JSON.stringify(deriveInflections(headword, LEXICON[language][headword]));
+  return composeFormGloss(JSON.parse(storedJson), parseFeatures(description), language);
+}
+
+describe('Modern form glosses', () => {
+  it.each([
+    ['γράφω', 'aorist indicative active third plural', 'they wrote'],
+    ['γράφω', 'futureContinuous indicative active first plural', 'we will be writing'],
+    ['γράφω', 'aorist indicative passive third singular', 'he/she/it was written'],
+    ['γράφω', 'present indicative active third singular', 'he/she/it writes'],
+    ['γράφω', 'imperfect indicative passive third plural', 'they were being written'],
+    ['γράφω', 'pluperfect indicative active first singular', 'I had written'],
+    ['γράφω', 'futurePerfect indicative passive third plural', 'they will have been written'],
+    ['γράφω', 'present conditional active first singular', 'I would write'],
+    ['γράφω', 'perfect conditional active first singular', 'I would have written'],
+    ['γράφω', 'aorist subjunctive active first plural', '(that) we may write'],
+    ['γράφω', 'aorist imperative active second singular', 'write!'],
+    ['γράφω', 'present participle active', 'writing'],
+    ['γράφω', 'perfect participle active', 'having written'],
+    ['γράφω', 'perfect participle passive nominative singular m', 'written'],
+    ['γράφω', 'perfect participle passive genitive plural m', 'of the written ones'],
+    ['φοβάμαι', 'perfect participle passive nominative singular m', 'afraid'],
+    ['έρχομαι', 'present indicative passive first singular', 'I come'],
+    ['σηκώνω', 'aorist indicative passive first singular', 'I got up'],
+    ['θυμάμαι', 'present indicative passive second singular', 'you remember'],
+    ['μπορώ', 'present indicative active third singular', 'he/she/it can'],
+    ['μπορώ', 'imperfect indicative active first singular', 'I could'],
+    ['μπορώ', 'future indicative active first singular', 'I will be able to'],
+    ['πρέπει', 'present indicative active third singular', 'it is necessary'],
+    ['βρέχει', 'imperfect indicative active third singular', 'it was raining'],
+    ['καλός', 'nominative plural f', 'good ones'],
+    ['καλός', 'nominative singular m comparative', 'better one'],
+    ['φίλος', 'vocative singular', 'friend!'],
+    ['εγώ', 'genitive singular weak', 'my, to me'],
+    ['ένας', 'genitive singular f', 'of a'],
+  ])('glosses %s, %s as "%s"', (headword, description, expected) => {
+    expect(glossForm('modern', headword, description)).toBe(expected);
+  });
+});
+
+describe('Ancient form glosses', () => {
+  it.each([
+    ['βούλομαι', 'imperfect indicative mediopassive third plural', 'they wanted'],
+    ['βούλομαι', 'aorist indicative passive first singular', 'I wanted'],
+    ['φοβέομαι', 'aorist indicative passive third singular', 'he/she/it was afraid'],
+    ['οἶδα', 'perfect indicative active first singular', 'I know'],
+    ['οἶδα', 'pluperfect indicative active first singular', 'I knew'],
+    ['οἶδα', 'perfect participle active nominative singular m', 'knowing'],
+    ['λύω', 'aorist subjunctive active first plural', 'let us loosen'],
+    ['λύω', 'aorist infinitive active', 'to loosen'],
+    ['λύω', 'aorist participle passive nominative singular m', 'having been loosened'],
+    ['λύω', 'present subjunctive active second singular', '(that) you may loosen'],
+    ['λύω', 'present optative active third plural', 'they might loosen'],
+    ['λύω', 'present participle active genitive singular m', 'of the one loosening'],
+    ['λύω', 'present indicative mediopassive first singular', 'I am loosened'],
+    ['λύω', 'aorist indicative middle first plural', 'we loosened (for ourselves)'],
+    ['λύω', 'present imperative active third plural', 'let them loosen'],
+    ['λύω', 'future participle active dative plural f', 'to the ones about to loosen'],
+    ['λύω', 'perfect infinitive mediopassive', 'to have been loosened'],
+    ['ἀκούω', 'future indicative middle first singular', 'I will hear'],
+    ['αἰτιάομαι', 'aorist indicative middle first singular', 'I accused'],
+    ['αἰτιάομαι', 'aorist indicative passive first singular', 'I was accused'],
+    ['πείθω', 'present indicative mediopassive first singular', 'I obey'],
+    ['πείθω', 'aorist indicative passive first singular', 'I was persuaded'],
+    ['πείθω', 'perfect indicative active first singular secondPerfect', 'I trust'],
+    ['ἵστημι', 'aorist indicative active first singular', 'I set up'],
+    ['ἵστημι', 'aorist indicative active first singular secondAorist', 'I stood'],
+    ['ἵστημι', 'perfect indicative active third singular', 'he/she/it stands'],
+    ['στρατεύω', 'present indicative mediopassive first singular', 'I campaign'],
+    [
+      'ἐπιτελέω',
+      'perfect indicative mediopassive third singular',
+      'he/she/it has been carried out',
+    ],
+    ['ἀπολογέομαι', 'aorist imperative middle second plural', 'defend yourselves!'],
+    ['ἀπολογέομαι', 'present participle mediopassive nominative singular f', 'defending herself'],
+    ['γιγνώσκω', 'aorist indicative active first singular', 'I made up my mind'],
+    ['ἀνήρ', 'genitive plural', 'of the men'],
+    ['ἀνήρ', 'vocative plural', 'O men'],
+    ['παῖς', 'dative plural', 'to the children'],
+    ['λόγος', 'accusative plural', 'words'],
+    ['ῥάκος', 'nominative plural', 'pieces of cloth'],
+    ['χρυσός', 'genitive plural', 'of the gold'],
+    ['ἱερός', 'dative singular f', 'to the holy one'],
+    ['ἱερός', 'genitive plural m superlative', 'of the holiest ones'],
+    ['καλός', 'nominative singular m comparative', 'more beautiful one'],
+    ['ἀξιέπαινος', 'genitive plural m', 'of the ones worthy of praise'],
+    ['ὁ', 'genitive plural m', 'of the'],
+    ['ἐγώ', 'dative singular', 'to me'],
+    ['ἐγώ', 'accusative plural', 'us'],
+    ['οὗτος', 'genitive plural n', 'of these'],
+    ['ὅς', 'dative singular f', 'to whom'],
+    ['ὅς', 'nominative singular n', 'which'],
+    ['τίς', 'accusative singular n', 'what'],
+    ['πᾶς', 'genitive plural m', 'of all'],
+    ['πολύς', 'dative plural m', 'to many'],
+    ['πολύς', 'genitive plural m comparative', 'of more'],
+    ['τριακόσιοι', 'genitive plural m', 'of three hundred'],
+    ['καί', '', 'and, also'],
+  ])('glosses %s, %s as "%s"', (headword, description, expected) => {
+    expect(glossForm('ancient', headword, description)).toBe(expected);
+  });
+});
+
+describe('gloss columns', () => {
+  it.each([
+    [{ usage: 'transitive' }, 'invalid usage "transitive"'],
+    [{ otherGlosses: 'future=go' }, 'invalid otherGlosses "future=go"'],
+  ])('rejects %j', (columns, expected) => {
+    expect(() => deriveInflections('λύω', verb('loosen', columns))).toThrow(expected);
+  });
+});

@@ -17,6 +17,7 @@ verbs:
   forgo: [forgoes, forwent, forgone, forgoing]
   forswear: [forswears, forswore, forsworn, forswearing]
   frolic: [frolics, frolicked, frolicked, frolicking]
+  have: [has, had, had, having]
   mimic: [mimics, mimicked, mimicked, mimicking]
   panic: [panics, panicked, panicked, panicking]
   relay: [relays, relayed, relayed, relaying]
@@ -51,6 +52,7 @@ doublingVerbs:
     defer,
     deter,
     dispel,
+    eavesdrop,
     embed,
     emit,
     entrap,

@@ -13,6 +13,7 @@ describe('conjugateVerb', () => {
     ['prefer', 'prefers', 'preferred', 'preferred', 'preferring'],
     ['travel', 'travels', 'traveled', 'traveled', 'traveling'],
     ['go', 'goes', 'went', 'gone', 'going'],
+    ['have', 'has', 'had', 'had', 'having'],
     ['bear', 'bears', 'bore', 'borne', 'bearing'],
   ])('conjugates %s', (base, thirdPerson, past, pastParticiple, presentParticiple) => {
     expect(conjugateVerb(base)).toEqual({

@@ -49,6 +49,8 @@ const CONSONANTS: Record<string, string> = {
   ντσ: 'n t͡s',
   μπτ: 'm p t',
   γκτ: 'ŋ k t',
+  γγρ: 'ŋ ɣ ɾ',
+  γγν: 'ɣ n',
 };
 
 /** The nasal that precedes a voiced stop after a vowel. */
@@ -68,6 +70,7 @@ const ASSIMILATIONS = [
   { sound: 'ɣ', before: FRONT_SOUNDS, result: 'ʝ' },
   { sound: 'l', before: [GLIDE], result: 'ʎ' },
   { sound: 'n', before: [GLIDE], result: 'ɲ' },
+  { sound: 'n', before: ['ɡ'], result: 'ŋ' },
   { sound: 'ɣ', before: ['x', 'k'], result: 'ŋ' },
   { sound: 'm', before: ['f', 'v'], result: 'ɱ' },
   { sound: 's', before: ['v', 'ɣ', 'ð', 'm', 'n', 'ɾ', 'b', 'd', 'ɡ'], result: 'z' },
@@ -80,7 +83,7 @@ const ONSET_SUCCESSORS: Record<string, string[]> = {
   p: ['l', 'ɾ', 'n', 's', 't', 'ç'],
   t: ['ɾ', 'm', 'ç'],
   k: ['l', 'ɾ', 'n', 's', 't'],
-  b: ['l', 'ɾ', 'ʝ'],
+  b: ['l', 'ɾ', 'n', 'ʝ'],
   d: ['ɾ', 'ʝ'],
   ɡ: ['l', 'ɾ'],
   f: ['l', 'ɾ', 't', 'θ', 'ç'],
@@ -104,6 +107,11 @@ function getVowelSound(grapheme: Grapheme | undefined): string | undefined {
   return grapheme && (VOWELS[grapheme.letters] ?? VOWELS_BEFORE_FRICATIVE[grapheme.letters]);
 }
 
+function beginsVoiced([first, second]: Grapheme[]): boolean {
+  if (first?.letters === 'σ') return second?.letters === 'μ';
+  return first !== undefined && !VOICELESS_LETTERS.includes(first.letters);
+}
+
 function transcribeGrapheme(grapheme: Grapheme, index: number, word: Grapheme[]): Phone[] {
   const { letters, marks } = grapheme;
   if (marks.includes(GLIDE_MARK)) return [{ symbol: GLIDE }];
@@ -112,8 +120,7 @@ function transcribeGrapheme(grapheme: Grapheme, index: number, word: Grapheme[])
   if (vowel) {
     const nucleus = { symbol: vowel, isNucleus: true, isStressed: marks.includes(ACUTE) };
     if (letters in VOWELS) return [nucleus];
-    const next = word[index + 1];
-    return [nucleus, { symbol: !next || VOICELESS_LETTERS.includes(next.letters) ? 'f' : 'v' }];
+    return [nucleus, { symbol: beginsVoiced(word.slice(index + 1)) ? 'v' : 'f' }];
   }
 
   const symbols = lookUpSound(CONSONANTS, letters).split(' ');

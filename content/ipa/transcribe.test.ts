@@ -33,6 +33,8 @@ describe('Standard Modern', () => {
     ['a medial voiced stop', 'άγγελος', 'ˈaŋ.ɟe.los'],
     ['a double consonant', 'θάλασσα', 'ˈθa.la.sa'],
     ['a voiced σ', 'κόσμος', 'ˈko.zmos'],
+    ['a voiced αυ before σμ', 'έναυσμα', 'ˈe.nav.zma'],
+    ['a fricative γγ', 'συγγραφέας', 'siŋ.ɣɾaˈfe.as'],
     ['an affricate', 'κορίτσι', 'koˈɾi.t͡si'],
     ['a diaeresis', 'προϊόν', 'pɾo.iˈon'],
   ])('transcribes %s', (_rule, spelling, expected) => {

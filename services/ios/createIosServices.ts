@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+import type { Services } from '../services';
+import { confirmDestructiveAction } from './alerts';
+import { createCacheAudioPlayer } from './audioPlayer';
+import { bundledContent } from './bundledContent';
+import { createCacheStorage } from './cacheStorage';
+import { createReminderScheduler } from './reminders';
+import { speech } from './speech';
+import { createSqliteConnection } from './sqliteConnection';
+import { TimePicker } from './TimePicker';
+
+const USER_DATABASE_FILE_NAME = 'user.db';
+const CONTENT_DIRECTORY_NAME = 'content';
+const AUDIO_DIRECTORY_NAME = 'audio';
+
+export function createIosServices(): Services {
+  return {
+    connection: createSqliteConnection(USER_DATABASE_FILE_NAME),
+    bundledContent,
+    contentFiles: createCacheStorage(CONTENT_DIRECTORY_NAME),
+    audioFiles: createCacheStorage(AUDIO_DIRECTORY_NAME),
+    audioPlayer: createCacheAudioPlayer(AUDIO_DIRECTORY_NAME),
+    speech,
+    reminders: createReminderScheduler(),
+    TimePicker,
+    getNow: () => new Date(),
+    createUuid: randomUUID,
+    playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+    confirmDestructiveAction,
+  };
+}

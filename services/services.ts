@@ -1,0 +1,31 @@
+import type { ComponentType } from 'react';
+
+import type { AudioPlayer, SpeechSynthesizer } from './audio';
+import type { SqlConnection } from './database';
+import type { BundledContent, FileStorage } from './files';
+import type { ReminderScheduler, TimePickerProps } from './reminders';
+
+export interface DestructivePrompt {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/** Everything that needs a device. Each entry point passes its own implementations to `<App>`. */
+export interface Services {
+  /** The connection to the user database. */
+  connection: SqlConnection;
+  bundledContent: BundledContent;
+  contentFiles: FileStorage;
+  audioFiles: FileStorage;
+  audioPlayer: AudioPlayer;
+  speech: SpeechSynthesizer;
+  reminders: ReminderScheduler;
+  TimePicker: ComponentType<TimePickerProps>;
+  getNow: () => Date;
+  createUuid: () => string;
+  playHaptic: () => void;
+  /** Shows a system alert. Resolves to true if the learner confirms. */
+  confirmDestructiveAction: (prompt: DestructivePrompt) => Promise<boolean>;
+}

@@ -2,6 +2,7 @@ import type { Transaction } from '@/lib/database/database';
 import { parseFormId } from '@/lib/grammar/slotCodes';
 import type { CardState, Grade } from '@/lib/scheduling/card';
 import type { StudyMode } from '@/lib/settings/settings';
+import type { SqlReader } from '@/services/database';
 
 /** One grade. A log is never edited. Times are Unix milliseconds. */
 export interface ReviewLog {
@@ -58,4 +59,9 @@ export async function writeTombstone(
     [tombstone.logId, tombstone.formId, tombstone.updatedAt],
   );
   await transaction.runStatement('DELETE FROM review_logs WHERE id = ?', [tombstone.logId]);
+}
+
+export async function hasReviewLogs(reader: SqlReader): Promise<boolean> {
+  const rows = await reader.queryRows('SELECT 1 FROM review_logs LIMIT 1');
+  return rows.length > 0;
 }

@@ -1,26 +1,27 @@
 import type { Database, Transaction } from '@/lib/database/database';
-import { DECKS, type Language } from '@/lib/grammar/categories';
+import { DECKS, type Deck, type Language } from '@/lib/grammar/categories';
 import { enqueueRecord } from '@/lib/sync/outbox';
 import { getNextUpdatedAt } from '@/lib/sync/timestamps';
 import type { SqlReader } from '@/services/database';
 
 import { createDefaultDeckFilter, deckFilterSchema, type DeckFilter } from './deckFilter';
 
-/** Returns the filter of each deck in `DECKS` order, with the default for one that was never saved. */
-export async function readDeckFilters(
+/** Returns the saved filter of a deck, or the default if it was never saved. */
+export async function readDeckFilter(
   reader: SqlReader,
   language: Language,
-): Promise<DeckFilter[]> {
-  const rows = await reader.queryRows<{ value: string }>(
-    'SELECT value FROM deck_filters WHERE language = ?',
-    [language],
+  deck: Deck,
+): Promise<DeckFilter> {
+  const [row] = await reader.queryRows<{ value: string }>(
+    'SELECT value FROM deck_filters WHERE language = ? AND deck = ?',
+    [language, deck],
   );
-  const savedFilters = rows.map((row) => JSON.parse(row.value) as DeckFilter);
-  return DECKS.map(
-    (deck) =>
-      savedFilters.find((filter) => filter.deck === deck) ??
-      createDefaultDeckFilter(language, deck),
-  );
+  return row ? (JSON.parse(row.value) as DeckFilter) : createDefaultDeckFilter(language, deck);
+}
+
+/** Returns the filter of each deck, in `DECKS` order. */
+export function readDeckFilters(reader: SqlReader, language: Language): Promise<DeckFilter[]> {
+  return Promise.all(DECKS.map((deck) => readDeckFilter(reader, language, deck)));
 }
 
 /** Stores `filter` unchanged, without queueing it for sync. */

@@ -28,3 +28,16 @@ export interface CardQueue {
 export function getTotalCount(counts: QueueCounts): number {
   return counts.new + counts.learning + counts.due;
 }
+
+/** Returns "20 new, 3 learning, 21 due". */
+export function describeCounts(counts: QueueCounts): string {
+  return QUEUE_KINDS.map((kind) => `${counts[kind]} ${kind}`).join(', ');
+}
+
+/** Assumed study time per card. A new or learning card is shown more than once. */
+const SECONDS_PER_CARD: Record<QueueKind, number> = { new: 20, learning: 10, due: 7 };
+
+export function estimateMinutes(counts: QueueCounts): number {
+  const seconds = QUEUE_KINDS.reduce((sum, kind) => sum + counts[kind] * SECONDS_PER_CARD[kind], 0);
+  return Math.ceil(seconds / 60);
+}

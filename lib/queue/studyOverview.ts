@@ -1,4 +1,6 @@
-import { DECKS, type Deck, type Language } from '@/lib/grammar/categories';
+import type { DeckFilter } from '@/lib/decks/deckFilter';
+import { readDeckFilters } from '@/lib/decks/deckFilterTable';
+import type { Language } from '@/lib/grammar/categories';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
 import type { SqlReader } from '@/services/database';
 
@@ -16,13 +18,19 @@ export type StudyStatus =
   /** Only new cards match, and `newPerDay` is 0. */
   | { kind: 'newCardsOff' };
 
+export interface DeckOverview {
+  filter: DeckFilter;
+  counts: QueueCounts;
+}
+
 /** What a session started at `now` would contain. */
 export interface StudyOverview {
   language: Language;
   now: Date;
   status: StudyStatus;
   counts: QueueCounts;
-  deckCounts: { deck: Deck; counts: QueueCounts }[];
+  /** Every deck, enabled or not. Their counts add up to `counts`. */
+  decks: DeckOverview[];
 }
 
 export async function readStudyOverview(
@@ -36,11 +44,11 @@ export async function readStudyOverview(
   const newCards = await readNewCards(reader, scope, newPerDay, now);
 
   const counts = combineCounts(queuedCounts, newCards.length);
-  const deckCounts = DECKS.map((deck) => ({
-    deck,
+  const decks = (await readDeckFilters(reader, language)).map((filter) => ({
+    filter,
     counts: combineCounts(
-      queuedCounts.filter((row) => row.deck === deck),
-      newCards.filter((card) => card.deck === deck).length,
+      queuedCounts.filter((row) => row.deck === filter.deck),
+      newCards.filter((card) => card.deck === filter.deck).length,
     ),
   }));
 
@@ -49,7 +57,7 @@ export async function readStudyOverview(
     getTotalCount(counts) > learnAheadCount
       ? { kind: 'ready' }
       : await readIdleStatus(reader, scope, newPerDay, now);
-  return { language, now, status, counts, deckCounts };
+  return { language, now, status, counts, decks };
 }
 
 export function combineCounts(queuedCounts: QueuedCardCounts[], newCount: number): QueueCounts {

@@ -1,0 +1,1 @@
+export { DeckFilterScreen as default } from '@/components/decks/DeckFilterScreen';

@@ -1,0 +1,1 @@
+export { DiacriticsScreen as default } from '@/components/settings/DiacriticsScreen';

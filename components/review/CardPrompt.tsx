@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GreekText } from '@/components/ui/GreekText';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { useFittedGreekStyle } from '@/components/ui/useFittedGreekStyle';
+import { SPACE } from '@/constants/layout';
+import type { StudyCard } from '@/lib/cards/studyCard';
+import { capitalizeText, FEATURE_LABELS, getFormLabel } from '@/lib/grammar/labels';
+import { isUninflected } from '@/lib/lexicon/forms';
+
+import { CARD_TEXT_INSET } from './cardLayout';
+
+export function CardPrompt({ studyCard: { lemma, form } }: { studyCard: StudyCard }): ReactNode {
+  const headwordStyle = useFittedGreekStyle(lemma.headword, 'prompt', CARD_TEXT_INSET);
+  const asksForMeaning = isUninflected(form);
+  const { title, detail } = asksForMeaning
+    ? {
+        title: 'What does it mean?',
+        detail: lemma.gender ? capitalizeText(FEATURE_LABELS.gender[lemma.gender]) : '',
+      }
+    : getFormLabel(form.features);
+
+  return (
+    <View style={styles.prompt}>
+      <View>
+        <GreekText variant="prompt" align="center" style={headwordStyle}>
+          {lemma.headword}
+        </GreekText>
+        {!asksForMeaning && (
+          <ThemedText color="textSecondary" align="center">
+            {lemma.gloss}
+          </ThemedText>
+        )}
+      </View>
+      <View accessible>
+        <ThemedText variant="heading" color="accent" align="center">
+          {title}
+        </ThemedText>
+        {detail !== '' && (
+          <ThemedText variant="callout" align="center">
+            {detail}
+          </ThemedText>
+        )}
+      </View>
+      {!asksForMeaning && (
+        <ThemedText variant="callout" color="textSecondary" align="center">
+          “{form.glossEn}”
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { gap: SPACE.lg } });

@@ -1,0 +1,29 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getGridRoute } from '@/components/grid/gridRoute';
+import { GreekText } from '@/components/ui/GreekText';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { capitalizeText, describeFeatures } from '@/lib/grammar/labels';
+import { isUninflected, type Form } from '@/lib/lexicon/forms';
+
+export function MissedForms({ forms }: { forms: Form[] }): ReactNode {
+  const router = useRouter();
+  return (
+    <RowGroup title="Worth another look">
+      {forms.map((form) => (
+        <Row
+          key={form.id}
+          title={<GreekText variant="list">{form.text}</GreekText>}
+          subtitle={
+            isUninflected(form)
+              ? `“${form.glossEn}”`
+              : capitalizeText(describeFeatures(form.features))
+          }
+          onPress={() => router.navigate(getGridRoute(form.lemmaId, [form.id]))}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,84 @@
+import { useRouter } from 'expo-router';
+import Table from 'lucide-react-native/icons/table';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { Panel } from '@/components/ui/Panel';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { CONTENT_COLUMN, CORNER, GUTTER, SPACE } from '@/constants/layout';
+import type { StudyCard } from '@/lib/cards/studyCard';
+import { DECK_LABELS } from '@/lib/grammar/labels';
+import { getGridRoute } from '@/components/grid/gridRoute';
+
+import { CardPrompt } from './CardPrompt';
+
+/** The answer area's share of the window height. It is reserved, so that a reveal does not move the prompt. */
+const ANSWER_HEIGHT_RATIO = 0.29;
+
+interface ReviewCardProps {
+  studyCard: StudyCard;
+  onTap?: () => void;
+  /** The answer area, below the prompt. */
+  children: ReactNode;
+}
+
+export function ReviewCard({ studyCard, onTap, children }: ReviewCardProps): ReactNode {
+  const router = useRouter();
+  const { height } = useWindowDimensions();
+  const { form } = studyCard;
+  const tapGesture = Gesture.Tap()
+    .withTestId('cardTap')
+    .enabled(onTap !== undefined)
+    .runOnJS(true)
+    .onStart(() => onTap?.());
+
+  return (
+    <View style={styles.container}>
+      <Panel style={styles.card}>
+        <View style={styles.header}>
+          <ThemedText variant="caption" color="textSecondary">
+            {DECK_LABELS[form.deck]}
+          </ThemedText>
+          <Button
+            variant="text"
+            icon={Table}
+            label="Grid"
+            onPress={() => router.navigate(getGridRoute(form.lemmaId, [form.id]))}
+          />
+        </View>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+          <GestureDetector gesture={tapGesture}>
+            <View collapsable={false} style={styles.faces}>
+              <View style={styles.prompt}>
+                <CardPrompt studyCard={studyCard} />
+              </View>
+              <Divider />
+              <View style={[styles.answer, { minHeight: height * ANSWER_HEIGHT_RATIO }]}>
+                {children}
+              </View>
+            </View>
+          </GestureDetector>
+        </ScrollView>
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...CONTENT_COLUMN, flex: 1, padding: GUTTER, paddingTop: SPACE.xs },
+  card: { flex: 1, borderRadius: CORNER.reviewCard },
+  header: {
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  fill: { flexGrow: 1 },
+  faces: { flexGrow: 1, paddingHorizontal: SPACE.lg },
+  prompt: { flexGrow: 1, paddingBottom: SPACE.lg, justifyContent: 'center' },
+  answer: { paddingVertical: SPACE.md, justifyContent: 'center' },
+});

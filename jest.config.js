@@ -1,11 +1,26 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// Tests that depend on local time expect this zone. It has daylight saving time and is not UTC.
+process.env.TZ = 'Europe/Athens';
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 module.exports = {
+  globalSetup: '<rootDir>/test/buildSampleContent.js',
+  // The first screen test of a worker compiles React Native, which is slow on a cold cache.
+  testTimeout: 180_000,
   projects: [
+    { displayName: 'node', testMatch: ['<rootDir>/**/*.test.ts'], moduleNameMapper },
     {
-      displayName: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts'],
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
       moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(lucide-react-native|@shopify/flash-list|'),
+      ),
     },
   ],
 };

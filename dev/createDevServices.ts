@@ -1,0 +1,46 @@
+import { addHours } from 'date-fns/addHours';
+import { Asset } from 'expo-asset';
+import initSqlJs from 'sql.js';
+
+import { createSqlJsConnection } from '@/content/sqlJsConnection';
+import type { Services } from '@/services/services';
+
+import { browserSpeech, createBrowserAudioPlayer } from './browser/audio';
+import { BrowserTimePicker } from './browser/BrowserTimePicker';
+import { browserBundledContent } from './browser/bundledContent';
+import { openPersistentConnection } from './browser/persistentConnection';
+import { FakeReminderScheduler } from './fakes/fakeReminderScheduler';
+import { createMemoryFileStorage } from './fakes/memoryFileStorage';
+import { injectFailures } from './injectFailures';
+import { usesStoredDatabase, type Scenario } from './scenario';
+import { seedScenario } from './seedScenario';
+
+export async function createDevServices(scenario: Scenario): Promise<Services> {
+  const sqlJs = await initSqlJs({
+    locateFile: () => Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm')).uri,
+  });
+  const isStored = usesStoredDatabase(scenario);
+  const audioFiles = createMemoryFileStorage(sqlJs);
+  const reminders = new FakeReminderScheduler();
+  reminders.promptAnswer = scenario.notifications ?? 'granted';
+
+  const services: Services = {
+    connection: isStored
+      ? await openPersistentConnection(sqlJs)
+      : createSqlJsConnection(new sqlJs.Database()),
+    bundledContent: browserBundledContent,
+    contentFiles: createMemoryFileStorage(sqlJs),
+    audioFiles,
+    audioPlayer: createBrowserAudioPlayer(audioFiles),
+    speech: browserSpeech,
+    reminders,
+    TimePicker: BrowserTimePicker,
+    getNow: () => addHours(new Date(), scenario.clockOffsetHours ?? 0),
+    createUuid: () => crypto.randomUUID(),
+    playHaptic: () => undefined,
+    confirmDestructiveAction: async ({ title, message }) => confirm(`${title}\n\n${message}`),
+  };
+
+  if (!isStored) await seedScenario(services, scenario);
+  return injectFailures(services, scenario);
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import initSqlJs from 'sql.js';
+
+import { createSqlJsConnection } from '@/content/sqlJsConnection';
+import { FakeReminderScheduler } from '@/dev/fakes/fakeReminderScheduler';
+import { createMemoryFileStorage } from '@/dev/fakes/memoryFileStorage';
+
+import { loadSampleContent } from './sampleContent';
+
+/** Returns the services of a device on which the app has never run. SQLite is real. */
+export async function createTestServices() {
+  const sqlJs = await initSqlJs();
+  return {
+    connection: createSqlJsConnection(new sqlJs.Database()),
+    bundledContent: loadSampleContent(),
+    contentFiles: createMemoryFileStorage(sqlJs),
+    audioFiles: createMemoryFileStorage(sqlJs),
+    audioPlayer: { playFile: jest.fn(async () => undefined) },
+    speech: {
+      hasGreekVoice: jest.fn(async () => true),
+      speakGreek: jest.fn(async () => undefined),
+    },
+    reminders: new FakeReminderScheduler(),
+    TimePicker: 'TimePicker',
+    getNow: () => new Date(),
+    createUuid: () => randomUUID(),
+    playHaptic: jest.fn(),
+    confirmDestructiveAction: jest.fn(async () => true),
+  };
+}

@@ -1,5 +1,5 @@
 import type { Language } from '@/lib/grammar/categories';
-import type { Definition, DefinitionSource } from '@/lib/lexicon/definitions';
+import type { Definition, DefinitionSource, Sense } from '@/lib/lexicon/definitions';
 
 import {
   listPinnedFiles,
@@ -9,6 +9,7 @@ import {
 } from '../sources/pinnedFiles';
 import type { LexiconEntry } from '../types';
 import { createLsjDictionary } from './lsj/dictionary';
+import { readOverrides, type Override } from './overrides';
 import type { Dictionary } from './types';
 import { createWiktionaryDictionary } from './wiktionary/dictionary';
 
@@ -63,12 +64,20 @@ async function openDictionaries({
   }
 }
 
-function findDefinitions(entry: LexiconEntry, dictionary: Dictionary | undefined): Definition[] {
-  const senses = dictionary?.findSenses(entry) ?? [];
-  const source = DICTIONARY_SOURCES[entry.language];
-  return senses.length > 0
-    ? senses.map((sense) => ({ ...sense, source }))
-    : createGlossDefinitions(entry);
+function findSenses(
+  entry: LexiconEntry,
+  dictionary: Dictionary,
+  override: Override | undefined,
+): Sense[] {
+  if (override === undefined) return dictionary.findSenses(entry);
+  const { reference, location } = override;
+  if (reference === null) return [];
+
+  const senses = dictionary.getSenses(reference, entry);
+  if (senses.length === 0) {
+    throw new Error(`${location}: no senses for "${entry.id}" in ${JSON.stringify(reference)}`);
+  }
+  return senses;
 }
 
 /** Looks up `entries` of both languages. In a release build, unavailable sources are an error. */
@@ -76,11 +85,14 @@ export async function loadDefinitions(
   entries: LexiconEntry[],
   options: DefinitionOptions,
 ): Promise<LoadedDefinitions> {
+  const overrides = readOverrides();
   const dictionaries = await openDictionaries(options);
-  return {
-    definitionsById: new Map(
-      entries.map((entry) => [entry.id, findDefinitions(entry, dictionaries?.[entry.language])]),
-    ),
-    hasDictionaries: dictionaries !== null,
-  };
+  const definitionsById = new Map<string, Definition[]>();
+  for (const entry of entries) {
+    const { id, language } = entry;
+    const senses = dictionaries ? findSenses(entry, dictionaries[language], overrides.get(id)) : [];
+    const definitions = senses.map((sense) => ({ ...sense, source: DICTIONARY_SOURCES[language] }));
+    definitionsById.set(id, definitions.length > 0 ? definitions : createGlossDefinitions(entry));
+  }
+  return { definitionsById, hasDictionaries: dictionaries !== null };
 }

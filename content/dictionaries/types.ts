@@ -8,10 +8,17 @@ export type LemmaQuery = Pick<
   'headword' | 'alternativeHeadwords' | 'partOfSpeech' | 'gender' | 'gloss'
 >;
 
+/** Names an entry where the search would select a wrong one. */
+export interface EntryReference {
+  headword: string;
+  /** From 1: the position among LSJ's homographs, or the number of Wiktionary's "Etymology". */
+  homograph: number;
+  /** LSJ only: the sections to show, in order, such as "B.II". Empty for the whole entry. */
+  sectionPaths: string[];
+}
+
 export interface Dictionary {
-  /**
-   * Returns the outline of the entry for `lemma`, or no senses if there is none. `entryName`
-   * replaces the search by headword.
-   */
-  findSenses: (lemma: LemmaQuery, entryName?: string) => Sense[];
+  /** Returns the outline of the entry that best matches `lemma`, or no senses if none does. */
+  findSenses: (lemma: LemmaQuery) => Sense[];
+  getSenses: (reference: EntryReference, lemma: LemmaQuery) => Sense[];
 }

@@ -53,5 +53,6 @@ export const LANGUAGE_NAMES: Record<string, string> = {
   semitic: 'a Semitic language',
   slavic: 'a Slavic language',
   sq: 'Albanian',
+  tr: 'Turkish',
   vec: 'Venetian',
 };

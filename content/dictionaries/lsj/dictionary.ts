@@ -1,112 +1,94 @@
-import type { Gender } from '@/lib/grammar/features';
+import type { Sense } from '@/lib/lexicon/definitions';
 
 import { measureSenseOverlap, selectCandidate, type Candidate } from '../selectCandidate';
 import { applySpellingRules } from '../spellingRules';
-import type { Dictionary, LemmaQuery } from '../types';
+import type { Dictionary, EntryReference, LemmaQuery } from '../types';
+import { createCandidate, createNarrowestCandidate, createSubentryCandidate } from './candidates';
 import { createEntryIndex, type EntryIndex, type RawEntry } from './entryIndex';
-import { ACTIVE_LABEL, ADVERB_LABEL, NOUN_LABEL } from './labels';
-import { createOutline, readSenses, type LabeledSense } from './outline';
+import { createOutline } from './outline';
 import { parseEntry, type LsjEntry } from './parseEntry';
-import { ACTIVE_VOICE_RULES, DIALECT_RULES } from './spellings';
+import { findCrossReferences } from './references';
+import { readSenses } from './senses';
+import { ADJECTIVE_RULES, createLooseKey, DIALECT_RULES, VERB_RULES } from './spellings';
 
-const ARTICLES: Record<Gender, string[]> = { m: ['ὁ', 'οἱ'], f: ['ἡ', 'αἱ'], n: ['τό', 'τά'] };
-const ARTICLE_PATTERN = /(?<=^|[ ,])(?:ὁ|ἡ|τό|οἱ|αἱ|τά)(?= ?[,:;]| [a-z]|$)/g;
-
-/** A reference to the entry that has the senses, such as "v. πράσσω" or "Att. for θάλασσα". */
-const REFERENCE_PATTERN =
-  /(?:=|\bv\.(?: sub)?|\bfor|\bof|\bfrom) ?(\p{Script=Greek}[\p{Script=Greek}\p{M}]+|foreg\.|sq\.)/u;
-
-function findReferencedEntries(
-  entryIndex: EntryIndex,
-  rawEntry: RawEntry,
-  entry: LsjEntry,
-): RawEntry[] {
-  const [opening = ''] = `${entry.preamble} ${entry.sections[0]?.markedText ?? ''}`.split('‹', 1);
-  const target = REFERENCE_PATTERN.exec(opening)?.[1];
-  const { index } = rawEntry;
-  if (target === 'foreg.') return entryIndex.entries.slice(index - 1, index);
-  if (target === 'sq.') return entryIndex.entries.slice(index + 1, index + 2);
-  return target === undefined ? [] : entryIndex.findByHeadword(target);
-}
-
-/** LSJ marks a noun, and only a noun, by the article that follows its headword. */
-function hasGrammarConflict({ preamble }: LsjEntry, { partOfSpeech, gender }: LemmaQuery): boolean {
-  const articles: string[] = preamble.match(ARTICLE_PATTERN) ?? [];
-  if (partOfSpeech !== 'noun') return partOfSpeech !== 'article' && articles.length > 0;
-  return !articles.some((article) => gender === null || ARTICLES[gender].includes(article));
-}
-
-/** Tells whether a sense in another word's entry is labeled as belonging to `lemma`. */
-function isSenseOfDerivedLemma({ labels }: LabeledSense, lemma: LemmaQuery): boolean {
-  if (lemma.partOfSpeech === 'other') return labels.wordClass === ADVERB_LABEL;
-  if (lemma.partOfSpeech === 'noun') return labels.wordClass === NOUN_LABEL;
-  return lemma.headword.endsWith('μαι') && (labels.voice ?? ACTIVE_LABEL) !== ACTIVE_LABEL;
-}
-
-function readEntrySenses(entry: LsjEntry, lemma: LemmaQuery): LabeledSense[] {
-  const preambleSection = { depth: 1, number: '', markedText: entry.preamble };
-  const senses = readSenses([preambleSection, ...entry.sections]);
-  return senses.map(({ labels, ...sense }) => ({
-    ...sense,
-    labels: {
-      ...labels,
-      // With other words, "Act." and "Pass." describe a meaning, not a voice.
-      voice: lemma.partOfSpeech === 'verb' ? labels.voice : undefined,
-    },
-  }));
-}
-
-function createCandidate(entry: LsjEntry, lemma: LemmaQuery, isIndirect: boolean): Candidate {
-  const senses = readEntrySenses(entry, lemma);
-  const fullOutline = createOutline(senses);
-  const derivedOutline = createOutline(
-    senses.filter((sense) => isSenseOfDerivedLemma(sense, lemma)),
-  );
-  const usesDerivedOutline =
-    isIndirect &&
-    derivedOutline.length > 0 &&
-    (measureSenseOverlap(lemma.gloss, derivedOutline) > 0 ||
-      measureSenseOverlap(lemma.gloss, fullOutline) === 0);
-  return {
-    senses: usesDerivedOutline ? derivedOutline : fullOutline,
-    isIndirect,
-    hasGrammarConflict: hasGrammarConflict(entry, lemma),
-  };
-}
-
-export function createLsjDictionary(xmlFiles: string[]): Dictionary {
-  const entryIndex = createEntryIndex(xmlFiles);
-
-  function readCandidates(rawEntry: RawEntry, lemma: LemmaQuery, isIndirect: boolean): Candidate[] {
-    const entry = parseEntry(rawEntry.xml);
-    const candidate = createCandidate(entry, lemma, isIndirect);
-    if (measureSenseOverlap(lemma.gloss, candidate.senses) > 0) return [candidate];
-    if (candidate.senses.length > 0 && entry.sections[0]?.markedText.includes('‹'))
-      return [candidate];
-    return [
-      candidate,
-      ...findReferencedEntries(entryIndex, rawEntry, entry).map(({ xml }) =>
-        createCandidate(parseEntry(xml), lemma, true),
-      ),
-    ];
+function findSenses(entryIndex: EntryIndex, lemma: LemmaQuery): Sense[] {
+  /** Returns a candidate for each of `rawEntries` and for each entry to which they refer. */
+  function readCandidates(
+    rawEntries: RawEntry[],
+    readEntry: (entry: LsjEntry) => Candidate,
+  ): Candidate[] {
+    return [...new Set(rawEntries)].flatMap((rawEntry) => {
+      const entry = parseEntry(rawEntry.xml);
+      const referencedCandidates = findCrossReferences(entryIndex, rawEntry, entry).map(
+        ({ target, isSynonym }) =>
+          createNarrowestCandidate(
+            parseEntry(target.xml),
+            lemma,
+            isSynonym ? 'indirect' : 'tentative',
+          ),
+      );
+      return [readEntry(entry), ...referencedCandidates];
+    });
   }
 
+  const { headword, alternativeHeadwords, partOfSpeech, gloss } = lemma;
+  const headwords = [headword, ...alternativeHeadwords];
+  const spellings = [...headwords, ...applySpellingRules(headwords, DIALECT_RULES)];
+  const ownEntries = spellings.flatMap(entryIndex.findByHeadword);
+  const ownCandidates = readCandidates(ownEntries, (entry) =>
+    createCandidate(entry, lemma, 'direct'),
+  );
+  const ownSenses = selectCandidate(ownCandidates, gloss);
+  if (measureSenseOverlap(gloss, ownSenses) > 0) return ownSenses;
+
+  const verbEntries =
+    partOfSpeech === 'verb'
+      ? applySpellingRules(spellings, VERB_RULES).flatMap(entryIndex.findByHeadword)
+      : [];
+  const adjectiveEntries = applySpellingRules(
+    spellings.map(createLooseKey),
+    ADJECTIVE_RULES,
+  ).flatMap(entryIndex.findByLooseHeadword);
+  const similarEntries = [
+    ...spellings.flatMap(entryIndex.findByVariant),
+    ...spellings.flatMap(entryIndex.findByLooseHeadword),
+  ];
+  const adjectiveMatchKind = /[ωῶ]ς$/.test(headword) ? 'indirect' : 'tentative';
+  const candidates = [
+    ...ownCandidates,
+    ...readCandidates(verbEntries, (entry) => createNarrowestCandidate(entry, lemma, 'indirect')),
+    ...adjectiveEntries.map(({ xml }) =>
+      createSubentryCandidate(parseEntry(xml), lemma, adjectiveMatchKind),
+    ),
+    ...similarEntries
+      .filter((rawEntry) => !ownEntries.includes(rawEntry))
+      .map(({ xml }) => createNarrowestCandidate(parseEntry(xml), lemma, 'tentative')),
+  ];
+  return selectCandidate(candidates, gloss);
+}
+
+function getSenses(entryIndex: EntryIndex, reference: EntryReference, lemma: LemmaQuery): Sense[] {
+  const { headword, homograph, sectionPaths } = reference;
+  const rawEntry = entryIndex.findByHeadword(headword)[homograph - 1];
+  const senses = rawEntry ? readSenses(parseEntry(rawEntry.xml)) : [];
+  const selectedSenses = sectionPaths.flatMap((path) =>
+    senses.filter(({ sectionPath }) => matchesPath(sectionPath, path)),
+  );
+  return createOutline(sectionPaths.length > 0 ? selectedSenses : senses, lemma.partOfSpeech);
+}
+
+/** "B.II" matches that section alone, and "B.II.*" also matches its subsections. */
+function matchesPath(sectionPath: string, pathPattern: string): boolean {
+  return pathPattern.endsWith('.*')
+    ? `${sectionPath}.`.startsWith(pathPattern.slice(0, -1))
+    : sectionPath === pathPattern;
+}
+
+/** `xmlFiles` are the TEI files of the dictionary, in alphabetical order. */
+export function createLsjDictionary(xmlFiles: string[]): Dictionary {
+  const entryIndex = createEntryIndex(xmlFiles);
   return {
-    findSenses(lemma, entryName) {
-      const headwords = [lemma.headword, ...lemma.alternativeHeadwords];
-      const spellings = [
-        ...new Set([...headwords, ...applySpellingRules(headwords, DIALECT_RULES)]),
-      ];
-      const directEntries = spellings.flatMap(entryIndex.findByHeadword);
-      const indirectEntries = [
-        ...applySpellingRules(spellings, ACTIVE_VOICE_RULES).flatMap(entryIndex.findByHeadword),
-        ...spellings.flatMap(entryIndex.findByVariant),
-      ].filter((rawEntry) => !directEntries.includes(rawEntry));
-      const candidates = [
-        ...directEntries.flatMap((rawEntry) => readCandidates(rawEntry, lemma, false)),
-        ...indirectEntries.flatMap((rawEntry) => readCandidates(rawEntry, lemma, true)),
-      ];
-      return selectCandidate(candidates, lemma.gloss);
-    },
+    findSenses: (lemma) => findSenses(entryIndex, lemma),
+    getSenses: (reference, lemma) => getSenses(entryIndex, reference, lemma),
   };
 }

@@ -13,6 +13,7 @@ type LabelTable = [pattern: RegExp, label: string][];
 export const ACTIVE_LABEL = 'active';
 export const ADVERB_LABEL = 'as an adverb';
 export const NOUN_LABEL = 'as a noun';
+export const IMPERSONAL_LABEL = 'impersonal';
 
 const VOICE_LABELS: LabelTable = [
   [/\b(Med\.,? (and|or) Pass|Pass\.,? (and|or) Med)\./, 'middle and passive'],
@@ -51,7 +52,7 @@ const CONSTRUCTION_LABELS: LabelTable = [
 
 const USAGE_LABELS: LabelTable = [
   [/\bmetaph\./i, 'figuratively'],
-  [/\bimpers\./i, 'impersonal'],
+  [/\bimpers\./i, IMPERSONAL_LABEL],
   [/\bintr(ans)?\./i, 'intransitive'],
   [/\btrans\./i, 'transitive'],
   [/^causal\b/i, 'causal'],
@@ -80,12 +81,16 @@ const USAGE_LABELS: LabelTable = [
   [/\bat Sparta/, 'at Sparta'],
   [/\bat Rome/, 'at Rome'],
   [/\bin Egypt\b/, 'in Egypt'],
-  [/^(in )?later\b/, 'later'],
+  [/^(in )?later\b/, 'in later Greek'],
 ];
 
 /** A phrase that restricts a sense to a subject, such as "of persons" or "of the mind". */
 const SUBJECT_PATTERN =
   /(?:^|, )(?:(?:esp|freq|usu|metaph|prop)\. |mostly |also |commonly )?(of(?: [a-z’-]+){1,4}) ?(?:,|$)/i;
+
+/** Common nouns that LSJ capitalizes in a subject. */
+const CATEGORY_WORD_PATTERN =
+  /\b(?:of|place|time|space|person|thing|number|degree|size|manner|motion|position|quantity|material|cause|origin|present|future|past|poet|state)s?\b/gi;
 
 function findLabel(table: LabelTable, text: string): string | undefined {
   return table.find(([pattern]) => pattern.test(text))?.[1];
@@ -102,9 +107,8 @@ export function readLabels(introduction: string): Labels {
     wordClass: findLabel(WORD_CLASS_LABELS, introduction),
     construction: readConstruction(introduction),
     usage: findLabel(USAGE_LABELS, introduction),
-    subject: SUBJECT_PATTERN.exec(introduction)?.[1]?.replace(
-      /^of|\b(Place|Time|Space|Persons|Things|Number|Degree|Size|Manner|Motion)\b/gi,
-      (word) => word.toLowerCase(),
+    subject: SUBJECT_PATTERN.exec(introduction)?.[1]?.replace(CATEGORY_WORD_PATTERN, (word) =>
+      word.toLowerCase(),
     ),
   };
 }

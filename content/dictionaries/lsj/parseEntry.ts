@@ -18,9 +18,8 @@ export interface LsjEntry {
 }
 
 const CITATION_TAGS = new Set(['bibl', 'author', 'title', 'date', 'placeName']);
-const GREEK_TAGS = new Set(['foreign', 'quote']);
 const ITALIC_RUN_PATTERN = /[^\s,;:—()[\]](?:[^,;:—()[\]]*[^\s,;:—()[\]])?/g;
-/** Greek question marks and colons inside a quotation, which must not end a clause. */
+/** Greek question marks and colons inside a Greek phrase, which must not end a clause. */
 const INNER_DELIMITER_PATTERN = /[;:—](?=.*\p{L})/gu;
 const INNERMOST_BRACKETS_PATTERN = /\([^()]*\)|\[[^[\]§]*\]/g;
 
@@ -52,7 +51,9 @@ export function parseEntry(entryXml: string): LsjEntry {
   parser.on('closetag', () => openTags.pop());
   parser.on('text', (text) => {
     if (openTags.some((name) => name === 'head' || CITATION_TAGS.has(name))) return;
-    if (openTags.some((name) => GREEK_TAGS.has(name))) {
+    if (openTags.includes('quote')) {
+      section.markedText += text.replace(/[;:—]/g, '');
+    } else if (openTags.includes('foreign')) {
       section.markedText += text.replace(INNER_DELIMITER_PATTERN, '');
     } else if (openTags.includes('i')) {
       section.markedText += text.replace(ITALIC_RUN_PATTERN, '‹$&›');

@@ -12,16 +12,31 @@ const ABBREVIATION_EXPANSIONS: Record<string, string> = {
   'i.e.': 'that is,',
 };
 const ABBREVIATION_PATTERN = /\b(?:i\. ?e|[a-z]+)\./g;
+const ELLIPSIS_PATTERN = /\s*\.(?: ?\.)+/g;
 
-/** The start of whatever follows a translation: Greek, a citation, a number or a reference. */
-const TRAILER_PATTERN =
-  /-?\p{Script=Greek}|[§=\d([\])*]|\b[A-Za-z]+\.(?![^‹]*›| ?\.|$)|\b(?:etc|cf|al|abs|pl|c|v)\./u;
+/** Each pattern matches the start of something that follows a translation and is not part of it. */
+const TRAILER_PATTERNS = {
+  /** A Greek word is kept where it completes the English, as in "member of a φράτρα". */
+  greek:
+    /(?<![\p{Script=Greek}\p{M}])(?!(?<=\b(?:an?|the|of)›? )\p{Script=Greek}{3,} ?(?:§|$))-?\p{Script=Greek}/u,
+  citation: /[§=\d([\])*<>]/,
+  abbreviation: /\b[A-Za-z-]+\.(?![^‹]*›|$)/,
+  finalAbbreviation:
+    /\b(?:[A-Z][a-z]*|etc|cf|al|abs|pl|sg|c|v|nom|gen|dat|acc|inf|part|neg|opp|sq|foreg|pers|poet|dub|ib|fem|masc|neut|infr|supr)\.$/,
+  /** Roman text with no further italics. */
+  commentary:
+    /(?:(?<=[?!]›)|\b(?:especially|often|usually|sometimes|mostly|hence|used|first in|only in|as in|but|whether)\b)[^‹›]*$/,
+};
+
 /** Roman words that are left dangling when the trailer is cut off. */
 const DANGLING_WORDS_PATTERN =
-  /(?:\s+(?:a|an|the|of|in|as|or|and|but|with|by|for|from|to|at|on|like|so|also|only|once|first|mostly|always|especially|often|usually|sometimes|probably|perhaps|properly|figuratively|that is,|used|found|joined|coupled))+\s*$/;
-const ELLIPSIS_PATTERN = /\s*\.(?: ?\.)+/g;
+  /(?:\s+(?:an?|the|of|in|as|or|and|with|by|for|from|to|at|on|like|so|also|only|once|first|always|probably|perhaps|properly|figuratively|that is,|found|joined|coupled|called|is|which))+\s*$/;
+/** The roman words with which a translation may start. Any others make the phrase a remark. */
+const OPENING_PATTERN =
+  /^(?:(?:or|and|an?|the|any|to|be|that is,|especially|perhaps|probably|hence|generally|so|also|kind of|sort of) )*‘?‹/;
 /** LSJ renders some senses in Latin, which it sets in italics like its English. */
-const LATIN_PATTERN = /\b(?:membrum|pudend(?:a|um)|muliebri[a-z]*|virile|sensu|pati|coire|inire)\b/;
+const LATIN_PATTERN =
+  /\b(?:membrum|pudend(?:a|um)|muliebr[a-z]+|sensu|pati|coire|inire|venenum|vulgus)\b/;
 
 function expandAbbreviations(text: string): string {
   return text.replace(
@@ -30,20 +45,35 @@ function expandAbbreviations(text: string): string {
   );
 }
 
-/**
- * Returns the plain text of one comma-separated phrase, with the roman words that complete its
- * italics ("‹hinder from› a thing"), or null if the phrase is not a translation.
- */
-export function cleanPhrase(markedPhrase: string): string | null {
-  const expandedPhrase = expandAbbreviations(markedPhrase.replace(ELLIPSIS_PATTERN, ' …')).trim();
-  const trailerIndex = expandedPhrase.search(TRAILER_PATTERN);
-  const phrase =
-    trailerIndex < 0
-      ? expandedPhrase
-      : expandedPhrase.slice(0, trailerIndex).replace(DANGLING_WORDS_PATTERN, '');
-  if (!/‹.*\p{L}/u.test(phrase) || LATIN_PATTERN.test(phrase)) return null;
+function removeTrailer(phrase: string): string {
+  const trailerIndexes = Object.values(TRAILER_PATTERNS)
+    .map((pattern) => phrase.search(pattern))
+    .filter((index) => index >= 0);
+  if (trailerIndexes.length === 0) return phrase;
+  return phrase.slice(0, Math.min(...trailerIndexes)).replace(DANGLING_WORDS_PATTERN, '');
+}
+
+function convertToPlainText(phrase: string): string {
   return phrase
     .replace(/[‹›]/g, '')
     .replace(/\s+/g, ' ')
-    .replace(/^[\s.…]+|[\s.…]+$/g, '');
+    .replace(/ (?=[?!])|^[ .…]+|[ .…]+$/g, '')
+    .replace(/(?: (?:an?|the|or|and))+$/, '');
+}
+
+/**
+ * Returns the comma-separated translations with which `markedText` starts, as plain text. Each
+ * includes the roman words that complete its italics, as in "‹hinder from› a thing".
+ */
+export function readPhrases(markedText: string): string[] {
+  const phrases: string[] = [];
+  for (const markedPhrase of markedText.split(',')) {
+    const fullPhrase = expandAbbreviations(markedPhrase.replace(ELLIPSIS_PATTERN, ' …')).trim();
+    const phrase = removeTrailer(fullPhrase);
+    const isRemark = phrases.length > 0 && !OPENING_PATTERN.test(phrase);
+    if (isRemark || !/‹.*[A-Za-z]/.test(phrase) || LATIN_PATTERN.test(phrase)) break;
+    phrases.push(convertToPlainText(phrase));
+    if (phrase !== fullPhrase) break;
+  }
+  return phrases;
 }

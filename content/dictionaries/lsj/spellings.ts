@@ -1,3 +1,13 @@
+import {
+  ACUTE,
+  BREVE,
+  CIRCUMFLEX,
+  DIAERESIS,
+  GRAVE,
+  IOTA_SUBSCRIPT,
+  MACRON,
+} from '@/lib/greek/diacritics';
+
 import type { SpellingRule } from '../spellingRules';
 
 /** From the lexicon's Attic spelling to the spelling under which LSJ may list the word. */
@@ -5,15 +15,42 @@ export const DIALECT_RULES: SpellingRule[] = [
   [/ττ/g, 'σσ'],
   [/ρρ/, 'ρσ'],
   [/ῄσκ/, 'ήσκ'],
-  [/ήσκ/, 'ῄσκ'],
   [/ώζ/, 'ῴζ'],
+  [/κλῄω$/, 'κλείω'],
+  [/μείγνυ/, 'μίγνυ'],
   [/^ξ(?=[υύ])/, 'σ'],
 ];
 
-/** From a middle headword to the active under which LSJ lists its senses. */
-export const ACTIVE_VOICE_RULES: SpellingRule[] = [
+/** From a middle or impersonal headword to the first person active, which LSJ lists. */
+export const VERB_RULES: SpellingRule[] = [
   [/ομαι$/, 'ω'],
+  [/ομαι$/, 'ωμι'],
   [/[αε]μαι$/, 'ημι'],
   [/υμαι$/, 'υμι'],
-  [/ομαι$/, 'ωμι'],
+  [/ει$/, 'ω'],
 ];
+
+/** From the loose key of an adverb or a noun to that of the adjective under which LSJ has it. */
+export const ADJECTIVE_RULES: SpellingRule[] = [
+  [/(?:ως|ον|η|α)$/, 'ος'],
+  [/(?:ως|ες)$/, 'ης'],
+  [/εως$/, 'υς'],
+  [/ονως$/, 'ων'],
+  [/εντως$/, 'εις'],
+];
+
+const EDITORIAL_MARK_PATTERN = new RegExp(
+  `${MACRON}|${BREVE}|${DIAERESIS}|(?<=.)-(?=.)|[*†,. ]`,
+  'g',
+);
+const UNSTABLE_MARK_PATTERN = new RegExp([ACUTE, GRAVE, CIRCUMFLEX, IOTA_SUBSCRIPT].join('|'), 'g');
+
+/** Returns `spelling` without LSJ's length marks and word-internal hyphens. */
+export function createExactKey(spelling: string): string {
+  return spelling.normalize('NFD').replace(EDITORIAL_MARK_PATTERN, '');
+}
+
+/** Also removes the marks on which editors disagree (ἕτοιμος, ἑτοῖμος), but keeps breathings. */
+export function createLooseKey(spelling: string): string {
+  return createExactKey(spelling).replace(UNSTABLE_MARK_PATTERN, '').toLowerCase();
+}

@@ -1,6 +1,9 @@
-import { selectCandidate, type Candidate } from '../selectCandidate';
+import type { Sense } from '@/lib/lexicon/definitions';
+
+import { selectCandidate, type Candidate, type MatchKind } from '../selectCandidate';
 import { applySpellingRules, type SpellingRule } from '../spellingRules';
-import type { Dictionary, LemmaQuery } from '../types';
+import type { Dictionary, EntryReference, LemmaQuery } from '../types';
+import { indexListedTerms } from './listedTerms';
 import { parsePage, type WordSection } from './parsePage';
 
 /** From the lexicon's headword to the titles under which Wiktionary may list the same verb. */
@@ -8,6 +11,8 @@ const VERB_TITLE_RULES: SpellingRule[] = [
   [/άω$/, 'ώ'],
   [/ώ$/, 'άω'],
   [/άμαι$/, 'ούμαι'],
+  [/ω$/, 'ομαι'],
+  [/ει$/, 'ω'],
 ];
 
 function matchesGrammar(section: WordSection, { partOfSpeech, gender }: LemmaQuery): boolean {
@@ -16,44 +21,71 @@ function matchesGrammar(section: WordSection, { partOfSpeech, gender }: LemmaQue
   return section.partsOfSpeech.includes(partOfSpeech) && matchesGender;
 }
 
+/** Joins the sections of one word, such as those for its uses as an adverb and a preposition. */
+function getHomographSenses(
+  sections: WordSection[],
+  homograph: number,
+  lemma: LemmaQuery,
+): Sense[] {
+  return sections
+    .filter((section) => section.homograph === homograph && matchesGrammar(section, lemma))
+    .flatMap((section) => section.senses);
+}
+
 /** Returns one candidate for each word on a page, and one for each section of another grammar. */
 function createCandidates(
   sections: WordSection[],
   lemma: LemmaQuery,
-  isIndirect: boolean,
+  matchKind: MatchKind,
 ): Candidate[] {
-  const matchingSections = sections.filter((section) => matchesGrammar(section, lemma));
-  const otherSections = sections.filter((section) => !matchesGrammar(section, lemma));
-  const etymologyIndexes = new Set(matchingSections.map((section) => section.etymologyIndex));
-  const outlines = [...etymologyIndexes].map((index) =>
-    matchingSections
-      .filter((section) => section.etymologyIndex === index)
-      .flatMap((section) => section.senses),
-  );
-  return [
-    ...outlines.map((senses) => ({ senses, isIndirect, hasGrammarConflict: false })),
-    ...otherSections.map(({ senses }) => ({ senses, isIndirect, hasGrammarConflict: true })),
-  ];
+  const homographs = [...new Set(sections.map((section) => section.homograph))];
+  const matchingCandidates = homographs.map((homograph): Candidate => ({
+    senses: getHomographSenses(sections, homograph, lemma),
+    matchKind,
+    hasGrammarConflict: false,
+  }));
+  const conflictingCandidates = sections
+    .filter((section) => !matchesGrammar(section, lemma))
+    .map(({ senses }): Candidate => ({ senses, matchKind: 'tentative', hasGrammarConflict: true }));
+  return [...matchingCandidates, ...conflictingCandidates];
 }
 
 /** `pages` maps a page title to its wikitext. */
 export function createWiktionaryDictionary(pages: Record<string, string>): Dictionary {
+  const listedTerms = indexListedTerms(pages);
   const readSections = (title: string): WordSection[] => parsePage(pages[title] ?? '');
 
+  function findPageSenses(lemma: LemmaQuery): Sense[] {
+    const ownSections = readSections(lemma.headword);
+    const synonymTitles = ownSections
+      .filter((section) => matchesGrammar(section, lemma))
+      .flatMap((section) => section.synonymTargets);
+    const readCandidates = (titles: string[], matchKind: MatchKind): Candidate[] =>
+      titles.flatMap((title) => createCandidates(readSections(title), lemma, matchKind));
+    const candidates = [
+      ...createCandidates(ownSections, lemma, 'direct'),
+      ...readCandidates([...lemma.alternativeHeadwords, ...synonymTitles], 'indirect'),
+      ...readCandidates(applySpellingRules([lemma.headword], VERB_TITLE_RULES), 'tentative'),
+    ];
+    return selectCandidate(candidates, lemma.gloss);
+  }
+
+  function findListedSenses({ headword, gloss }: LemmaQuery): Sense[] {
+    const candidates = (listedTerms.get(headword) ?? []).map((text): Candidate => ({
+      senses: [{ level: 1, text }],
+      matchKind: 'tentative',
+      hasGrammarConflict: false,
+    }));
+    return selectCandidate(candidates, gloss);
+  }
+
   return {
-    findSenses(lemma) {
-      const headwords = [lemma.headword, ...lemma.alternativeHeadwords];
-      const ownSections = readSections(lemma.headword);
-      const otherTitles = [
-        ...lemma.alternativeHeadwords,
-        ...applySpellingRules(headwords, VERB_TITLE_RULES),
-        ...ownSections.flatMap((section) => section.synonymTargets),
-      ];
-      const candidates = [
-        ...createCandidates(ownSections, lemma, false),
-        ...otherTitles.flatMap((title) => createCandidates(readSections(title), lemma, true)),
-      ];
-      return selectCandidate(candidates, lemma.gloss);
+    findSenses(lemma: LemmaQuery): Sense[] {
+      const pageSenses = findPageSenses(lemma);
+      return pageSenses.length > 0 ? pageSenses : findListedSenses(lemma);
+    },
+    getSenses({ headword, homograph }: EntryReference, lemma: LemmaQuery): Sense[] {
+      return getHomographSenses(readSections(headword), homograph, lemma);
     },
   };
 }

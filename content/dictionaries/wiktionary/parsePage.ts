@@ -2,12 +2,12 @@ import type { PartOfSpeech } from '@/lib/grammar/categories';
 import type { Sense } from '@/lib/lexicon/definitions';
 
 import { getSynonymTarget, isInflectionTemplate, renderTemplate } from './templates';
-import { removeHiddenContent, renderWikitext, type Template } from './wikitext';
+import { getGreekWikitext, renderWikitext, type Template } from './wikitext';
 
 /** The senses under one part-of-speech heading. */
 export interface WordSection {
-  /** Sections with the same index share an "Etymology N" heading, so they are one word. */
-  etymologyIndex: number;
+  /** The number of the enclosing "Etymology" heading. Sections that share it are one word. */
+  homograph: number;
   /** The parts of speech under which the lexicon may list such a word. */
   partsOfSpeech: PartOfSpeech[];
   /** Those of "m", "f" and "n" that a noun's headword line gives. */
@@ -35,7 +35,6 @@ const PARTS_OF_SPEECH_BY_HEADING: Record<string, PartOfSpeech[]> = {
   Phrase: ['other'],
 };
 
-const GREEK_SECTION_PATTERN = /(?:^|\n)==Greek==\s*(\n.*?)(?=\n==[^=]|$)/s;
 /** Lines with "#:" and "#*" are examples and quotations. */
 const SENSE_LINE_PATTERN = /^(#+)([^#:*].*)$/gm;
 
@@ -67,16 +66,15 @@ function parseGenders(wikitext: string): string[] {
 
 /** Returns the Modern Greek sections of an English Wiktionary page. */
 export function parsePage(wikitext: string): WordSection[] {
-  const greekWikitext = GREEK_SECTION_PATTERN.exec(wikitext)?.[1] ?? '';
   const sections: WordSection[] = [];
-  let etymologyIndex = 0;
-  for (const block of removeHiddenContent(greekWikitext).split(/\n(?====)/)) {
+  let homograph = 1;
+  for (const block of getGreekWikitext(wikitext).split(/\n(?====)/)) {
     const heading = /^=+\s*([^=]*?)\s*=/.exec(block)?.[1] ?? '';
-    if (heading.startsWith('Etymology')) etymologyIndex += 1;
+    homograph = Number(/^Etymology (\d+)/.exec(heading)?.[1] ?? homograph);
     const partsOfSpeech = PARTS_OF_SPEECH_BY_HEADING[heading];
     if (partsOfSpeech) {
       sections.push({
-        etymologyIndex,
+        homograph,
         partsOfSpeech,
         genders: parseGenders(block),
         ...parseSenseLines(block),

@@ -2,13 +2,14 @@ import type { Template } from './wikitext';
 
 type TemplateRenderer = (positional: string[], named: Record<string, string>) => string;
 
-/** Labels that join their neighbors without a comma. */
+/** Labels that take no comma after them, and in the case of "and" and "or" none before. */
 const LABEL_JOINER_PATTERN =
-  /(?:, |^)(?:_|(and|or|;)), |\b(usually|chiefly|often|sometimes|mostly|mainly|especially|also|very|now|slightly|mildly|somewhat), /g;
+  /, (and|or), |\b(usually|chiefly|often|sometimes|mostly|mainly|especially|also|very|now|slightly|mildly|somewhat), /g;
 
+/** The label "_" stands for a space in place of a comma. */
 function formatLabels(labels: string[]): string {
-  const text = labels.filter(Boolean).join(', ').replace(LABEL_JOINER_PATTERN, ' $1$2 ');
-  return `(${text})`;
+  const list = labels.filter((label) => /[\p{L}\d_]/u.test(label)).join(', ');
+  return `(${list.replace(/(?:^|, )_(?:, |$)/g, ' ').replace(LABEL_JOINER_PATTERN, ' $1$2 ')})`;
 }
 
 function formatMention(word: string, gloss: string | undefined): string {

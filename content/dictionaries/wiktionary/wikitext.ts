@@ -5,6 +5,7 @@ export interface Template {
   named: Record<string, string>;
 }
 
+const GREEK_SECTION_PATTERN = /(?:^|\n)==Greek==\s*(\n.*?)(?=\n==[^=]|$)/s;
 const HIDDEN_CONTENT_PATTERN =
   /<!--.*?-->|<ref[^>]*\/>|<ref[ >].*?<\/ref>|\[\[(?:Category|File|Image):[^\]]*\]\]/gs;
 const WIKILINK_PATTERN = /\[\[(?:[^[\]|]*\|)?(?:w:)?([^[\]|#]*)[^[\]]*\]\]/g;
@@ -21,9 +22,10 @@ const ENTITIES: Record<string, string> = {
   '&hellip;': '…',
 };
 
-/** Removes comments, footnotes, categories and images, which may span several lines. */
-export function removeHiddenContent(wikitext: string): string {
-  return wikitext.replace(HIDDEN_CONTENT_PATTERN, '');
+/** Returns the Modern Greek part of a page, without comments, footnotes, categories and images. */
+export function getGreekWikitext(pageWikitext: string): string {
+  const greekWikitext = GREEK_SECTION_PATTERN.exec(pageWikitext)?.[1] ?? '';
+  return greekWikitext.replace(HIDDEN_CONTENT_PATTERN, '');
 }
 
 function parseTemplate(content: string): Template {
@@ -57,8 +59,8 @@ export function renderWikitext(
     .replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? '')
     .replace(/\(\s*\)/g, '')
     .replace(/\s+/g, ' ')
-    .replace(/ (?=[,;:)])|(?<=\() /g, '')
-    .replace(/\),? \(/g, ', ')
+    .replace(/ (?=[,;:)])|(?<=\()[ :]+/g, '')
+    .replace(/^(\([^()]*)\),? \(/, '$1, ')
     .replace(/^[ ,;:]+|(?:[ ,;:]|(?<!\.|\betc)\.)+$/g, '')
     .replace(/^(\([^()]*\)):/, '$1');
 }

@@ -1,0 +1,51 @@
+import type { Features, Gender } from '@/lib/grammar/features';
+
+import type { InflectedForm } from '../types';
+import { matchesSelector } from './cells';
+
+const DEFINITE_ARTICLES: Record<Gender, string> = { m: 'ο', f: 'η', n: 'το' };
+
+/**
+ * Each part is the first form that matches one of its selectors, which are tried in order. A
+ * paradigm lists the active before the passive, and the first person singular before the others.
+ */
+const PRINCIPAL_PART_SELECTORS: Features[][] = [
+  [{ tense: 'present', mood: 'indicative' }],
+  [{ tense: 'future' }],
+  [{ tense: 'aorist', mood: 'indicative' }, { tense: 'imperfect' }],
+  [{ tense: 'present', mood: 'indicative', voice: 'passive' }],
+  [{ tense: 'aorist', mood: 'indicative', voice: 'passive' }],
+  [{ tense: 'perfect', mood: 'participle', voice: 'passive' }],
+];
+
+function findForm(forms: InflectedForm[], selector: Features): InflectedForm | undefined {
+  return forms.find(({ features }) => matchesSelector(features, selector));
+}
+
+/** γράφω, θα γράψω, έγραψα, γράφομαι, γράφτηκα, γραμμένος. Empty for any word but a verb. */
+export function findPrincipalParts(forms: InflectedForm[]): InflectedForm[] {
+  const parts = PRINCIPAL_PART_SELECTORS.flatMap((selectors) =>
+    selectors.flatMap((selector) => findForm(forms, selector) ?? []).slice(0, 1),
+  );
+  return [...new Set(parts)];
+}
+
+function abbreviateForm({ text, endingIndex }: InflectedForm, headword: string): string {
+  const sharesStem = endingIndex !== null && headword.startsWith(text.slice(0, endingIndex));
+  return sharesStem ? `-${text.slice(endingIndex)}` : text;
+}
+
+/** Returns a noun's article (ο/η), or the feminine and neuter of a word of three genders (-ή, -ό). */
+export function formatCitationSuffix(
+  forms: InflectedForm[],
+  citationForm: InflectedForm,
+  nounGenders: Gender[],
+): string | null {
+  if (nounGenders.length > 0) {
+    return nounGenders.map((gender) => DEFINITE_ARTICLES[gender]).join('/');
+  }
+  const suffixes = (['f', 'n'] as const)
+    .flatMap((gender) => findForm(forms, { ...citationForm.features, gender }) ?? [])
+    .map((form) => abbreviateForm(form, citationForm.text));
+  return suffixes.length > 0 ? suffixes.join(', ') : null;
+}

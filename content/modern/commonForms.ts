@@ -1,0 +1,96 @@
+import type { PartOfSpeech } from '@/lib/grammar/categories';
+
+import { orderStudyForms } from '../studyOrder/orderStudyForms';
+import type { InflectedForm, StudyForm } from '../types';
+import { getMainWord, matchesAnySelector } from './cells';
+import type { Lemma } from './lexicon/readLemmas';
+import { getSlotShare, getVoiceShare } from './slotShares';
+
+/** The number of common forms of a lemma, by its frequency rank. */
+const COMMON_COUNTS: Record<PartOfSpeech, { top100: number; top1000: number; others: number }> = {
+  verb: { top100: 24, top1000: 14, others: 7 },
+  noun: { top100: 5, top1000: 5, others: 3 },
+  adjective: { top100: 10, top1000: 8, others: 4 },
+  participle: { top100: 10, top1000: 8, others: 4 },
+  pronoun: { top100: 19, top1000: 12, others: 6 },
+  article: { top100: 24, top1000: 12, others: 6 },
+  other: { top100: 1, top1000: 1, others: 1 },
+};
+
+/**
+ * The fraction of its share that a form keeps if an earlier form has the same main word. A verb's
+ * form keeps more, because it also teaches a construction: θα γράψει after να γράψει.
+ */
+const REPEATED_VERB_FORM_FRACTION = 0.25;
+const REPEATED_NOMINAL_FORM_FRACTION = 0.01;
+
+/** A principal part of a voice with a lower share is not common. */
+const MINIMUM_VOICE_SHARE = 0.1;
+
+export interface RankedParadigm {
+  lemma: Lemma;
+  rank: number;
+  forms: InflectedForm[];
+  citationForm: InflectedForm;
+  principalParts: InflectedForm[];
+}
+
+/**
+ * Pools the shares of the forms that have one main word on one of them: the citation form, a
+ * principal part, or else the most frequent.
+ */
+function poolShares(paradigm: RankedParadigm): Map<InflectedForm, number> {
+  const { lemma, forms, citationForm, principalParts } = paradigm;
+  const repeatedFraction =
+    lemma.partOfSpeech === 'verb' ? REPEATED_VERB_FORM_FRACTION : REPEATED_NOMINAL_FORM_FRACTION;
+  const entries = forms
+    .map((form) => ({
+      form,
+      share: getSlotShare(form.features, lemma.passivePercent),
+      priority: Number(form === citationForm || principalParts.includes(form)),
+    }))
+    .sort((first, second) => second.priority - first.priority || second.share - first.share);
+
+  const firstEntries = new Map<string, { share: number }>();
+  for (const entry of entries) {
+    const mainWord = getMainWord(entry.form.text);
+    const firstEntry = firstEntries.get(mainWord);
+    if (firstEntry) {
+      firstEntry.share += entry.share * (1 - repeatedFraction);
+      entry.share *= repeatedFraction;
+    } else {
+      firstEntries.set(mainWord, entry);
+    }
+  }
+  return new Map(entries.map(({ form, share }) => [form, share]));
+}
+
+/** The count for the lemma's rank, but at most one form per word other than the headword. */
+function getCommonCount({ lemma, rank, forms }: RankedParadigm): number {
+  const words = forms
+    .filter(({ features }) => features.case !== 'vocative')
+    .map(({ text }) => getMainWord(text));
+  const wordCount = new Set(words).size - 1;
+  const counts = COMMON_COUNTS[lemma.partOfSpeech];
+  if (rank <= 100) return Math.min(counts.top100, wordCount);
+  return Math.min(rank <= 1000 ? counts.top1000 : counts.others, wordCount);
+}
+
+/** Returns the forms in new-card order, with the common ones marked. */
+export function selectCommonForms(paradigm: RankedParadigm): StudyForm[] {
+  const { lemma, forms, citationForm, principalParts } = paradigm;
+  const shares = poolShares(paradigm);
+  const commonParts = principalParts.filter(
+    ({ features }) =>
+      features.mood === 'participle' ||
+      getVoiceShare(features, lemma.passivePercent) >= MINIMUM_VOICE_SHARE,
+  );
+  return orderStudyForms(forms, {
+    headword: lemma.headword,
+    getWeight: (form) => shares.get(form) ?? 0,
+    commonCount: getCommonCount(paradigm),
+    citationFeatures: citationForm.features,
+    isAlwaysCommon: (form) =>
+      commonParts.includes(form) || matchesAnySelector(form.features, lemma.commonCells),
+  });
+}

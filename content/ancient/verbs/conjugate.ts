@@ -1,0 +1,144 @@
+import type { InflectedForm } from '@/content/types';
+import { FEATURE_VALUES, type Features, type Tense } from '@/lib/grammar/features';
+
+import { splitVariants } from '../nominals/caseTable';
+import { declineParticiple } from '../nominals/participles';
+import { createForm } from '../phonology/spelling';
+import {
+  accentFiniteForm,
+  accentInfinitive,
+  accentIrregularForm,
+  prefixStem,
+  type PrefixedStem,
+} from './accent';
+import { FINITE_TABLE_NAMES, type Conjugation, type FiniteCell } from './conjugation';
+import { spellPeriphrasis } from './periphrasis';
+import { attachPreverbs, type Preverb } from './preverbs';
+import { listSystemStems, type PrincipalParts } from './principalParts';
+import { TENSE_SYSTEMS, type SystemCode, type TenseSystem } from './systems';
+
+export interface BaseVerb {
+  parts: PrincipalParts;
+  /** Tables of whole forms. Each of their cells replaces the cell that the rules would give. */
+  irregularForms?: Partial<Record<SystemCode, Conjugation>>;
+}
+
+export interface Verb extends BaseVerb {
+  preverbs: Preverb[];
+}
+
+/** Everything from which one verb forms one system. */
+interface SystemSource {
+  preverbs: Preverb[];
+  stems: { plain: PrefixedStem; augmented: PrefixedStem[]; conjugation: Conjugation }[];
+  irregularForms: Conjugation;
+}
+
+const PAST_TENSES: Partial<Record<Tense, Tense>> = { present: 'imperfect', perfect: 'pluperfect' };
+
+const FINITE_CELLS: FiniteCell[] = FINITE_TABLE_NAMES.flatMap((tableName) =>
+  FEATURE_VALUES.number.flatMap((number) =>
+    FEATURE_VALUES.person.map((person) => ({ tableName, number, person })),
+  ),
+);
+
+function resolveSource(
+  { preverbs, parts, irregularForms }: Verb,
+  systemCode: SystemCode,
+): SystemSource {
+  const isReduplicated = TENSE_SYSTEMS[systemCode].tense === 'perfect';
+  const stems = listSystemStems(parts, systemCode).map(({ stem, augmentedStems, conjugation }) => ({
+    plain: prefixStem(preverbs, stem, isReduplicated),
+    augmented: augmentedStems.map((augmentedStem) => prefixStem(preverbs, augmentedStem, true)),
+    conjugation,
+  }));
+  return { preverbs, stems, irregularForms: irregularForms?.[systemCode] ?? {} };
+}
+
+function spellFiniteCell(
+  { preverbs, stems, irregularForms }: SystemSource,
+  { tableName, number, person }: FiniteCell,
+): string[] {
+  const isPast = tableName === 'past';
+  const irregularCell = irregularForms[tableName]?.[number]?.[person];
+  if (irregularCell !== undefined) {
+    return splitVariants(irregularCell).map((form) => accentIrregularForm(preverbs, form, isPast));
+  }
+  return stems.flatMap(({ plain, augmented, conjugation }) => {
+    const endings = splitVariants(conjugation[tableName]?.[number]?.[person]);
+    return (isPast ? augmented : [plain]).flatMap((stem) =>
+      endings.map((ending) => accentFiniteForm(stem, ending, tableName === 'optative')),
+    );
+  });
+}
+
+function spellInfinitive({ preverbs, stems, irregularForms }: SystemSource): string[] {
+  if (irregularForms.infinitive !== undefined) {
+    return splitVariants(irregularForms.infinitive).map((form) => attachPreverbs(preverbs, form));
+  }
+  return stems.flatMap(({ plain, conjugation: { infinitive, hasPenultInfinitive = false } }) =>
+    splitVariants(infinitive).map((ending) => accentInfinitive(plain, ending, hasPenultInfinitive)),
+  );
+}
+
+/** Returns one declension for each variant of the participle. */
+function declineVariants(
+  { preverbs, stems, irregularForms }: SystemSource,
+  features: Features,
+): InflectedForm[][] {
+  if (irregularForms.participles !== undefined) {
+    return irregularForms.participles.map(({ prefix = '', type }) =>
+      declineParticiple(attachPreverbs(preverbs, prefix), type, features),
+    );
+  }
+  return stems.flatMap(({ plain, conjugation: { participles = [] } }) =>
+    participles.map(({ prefix = '', type }) =>
+      declineParticiple(`${plain.text}-${prefix}`, type, features),
+    ),
+  );
+}
+
+function listParticipleForms(sources: SystemSource[], system: TenseSystem): InflectedForm[] {
+  const [primaryForms = [], ...otherDeclensions] = sources.flatMap((source) =>
+    declineVariants(source, { ...system, mood: 'participle' }),
+  );
+  return primaryForms.map((form, index) => {
+    const variants = [form, ...otherDeclensions.flatMap((forms) => forms[index] ?? [])];
+    const [, ...alternatives] = new Set(
+      variants.flatMap((variant) => [variant.text, ...variant.alternatives]),
+    );
+    return { ...form, alternatives };
+  });
+}
+
+function getFiniteFeatures(
+  system: TenseSystem,
+  { tableName, number, person }: FiniteCell,
+): Features {
+  if (tableName !== 'past') return { ...system, mood: tableName, person, number };
+  const tense = PAST_TENSES[system.tense] ?? system.tense;
+  return { ...system, tense, mood: 'indicative', person, number };
+}
+
+/**
+ * Returns every form of one system. `verbs` are the spellings of one lemma, such as συλλέγω and
+ * ξυλλέγω: the first gives the primary forms, and the others give alternatives.
+ */
+export function conjugateSystem(verbs: Verb[], systemCode: SystemCode): InflectedForm[] {
+  const system: TenseSystem = TENSE_SYSTEMS[systemCode];
+  const sources = verbs.map((verb) => resolveSource(verb, systemCode));
+  const participleForms = listParticipleForms(sources, system);
+  const forms: InflectedForm[] = [];
+
+  for (const cell of FINITE_CELLS) {
+    const simpleSpellings = sources.flatMap((source) => spellFiniteCell(source, cell));
+    const isPeriphrastic = simpleSpellings.length === 0 && systemCode === 'perf.mp';
+    const spellings = isPeriphrastic ? spellPeriphrasis(participleForms, cell) : simpleSpellings;
+    if (spellings.length > 0) forms.push(createForm(getFiniteFeatures(system, cell), spellings));
+  }
+
+  const infinitives = sources.flatMap(spellInfinitive);
+  if (infinitives.length > 0)
+    forms.push(createForm({ ...system, mood: 'infinitive' }, infinitives));
+  return [...forms, ...participleForms];
+}

@@ -1,0 +1,77 @@
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+import { COMMON_COLUMNS, readTable } from '@/content/lexicon/readTable';
+import type { Paradigm } from '@/content/types';
+
+import { getCommonCount, type CommonCounts } from '../commonCount';
+import { getFrequencyPerMillion } from '../frequency';
+import { removeLengthMarks } from '../phonology/spelling';
+import type { AncientEntry } from '../types';
+import { LEXICON_DIRECTORY, readBaseVerbs, resolveVerb, wordListSchema } from './baseVerbs';
+import { generateVerbParadigm } from './paradigm';
+import { SYSTEM_CODES } from './systems';
+import { readSlotShares } from './weights';
+
+const COMMON_COUNTS: CommonCounts = [36, 18, 8];
+
+/** A system in use and its number of Attic tokens, such as "aor.pass=12". */
+const systemSchema = z
+  .string()
+  .transform((text) => text.split('='))
+  .pipe(z.tuple([z.enum(SYSTEM_CODES), COMMON_COLUMNS.frequency]))
+  .transform(([code, tokenCount]) => ({ code, tokenCount }));
+
+const verbRowSchema = z
+  .strictObject({
+    ...COMMON_COLUMNS,
+    tieBreakFrequency: COMMON_COLUMNS.frequency,
+    /** The headword with its long vowels marked. Empty if it has none. */
+    spelling: z.string(),
+    /** Other headwords under which the verb can be looked up. */
+    aliases: wordListSchema,
+    /** The preverbs and the base verb, such as "συν-λέγω2", then the same for each variant. */
+    composition: wordListSchema.pipe(z.array(z.string()).min(1)),
+    systems: wordListSchema.pipe(z.array(systemSchema).min(1)),
+    otherGlosses: z.string(),
+  })
+  .refine(({ spelling, headword }) => spelling === '' || removeLengthMarks(spelling) === headword, {
+    path: ['spelling'],
+    error: 'expected the headword with length marks',
+  });
+
+export function readAncientVerbs(): AncientEntry[] {
+  const baseVerbs = readBaseVerbs();
+  const slotShares = readSlotShares();
+
+  return readTable(join(LEXICON_DIRECTORY, 'verbs.tsv'), verbRowSchema).map((row) => {
+    const { id, headword, systems, gloss, usage, otherGlosses, etymology, location } = row;
+    const generateParadigm = (rank: number): Paradigm => {
+      const verbs = row.composition.map((composition) => resolveVerb(composition, baseVerbs));
+      const isImpersonal = usage.split(' ').includes('impersonal');
+      return generateVerbParadigm(
+        { headword, verbs, systems, isImpersonal },
+        slotShares,
+        getCommonCount(COMMON_COUNTS, rank),
+      );
+    };
+    return {
+      id,
+      language: 'ancient',
+      headword,
+      alternativeHeadwords: row.aliases,
+      phoneticSpelling: row.spelling || headword,
+      partOfSpeech: 'verb',
+      gender: null,
+      frequencyPerMillion: getFrequencyPerMillion(row.frequency),
+      tieBreakFrequency: row.tieBreakFrequency,
+      gloss,
+      usage,
+      otherGlosses,
+      etymology,
+      location,
+      generateParadigm,
+    };
+  });
+}

@@ -1,0 +1,76 @@
+import { orderStudyForms } from '@/content/studyOrder/orderStudyForms';
+import type { InflectedForm, Paradigm } from '@/content/types';
+
+import { conjugateSystem, type Verb } from './conjugate';
+import type { SystemCode } from './systems';
+import { estimateWeights, type SlotShares, type SystemForms } from './weights';
+
+export interface VerbLemma {
+  headword: string;
+  /** The primary spelling, then its variants. */
+  verbs: Verb[];
+  /** The systems in use. The first one contains the citation form. */
+  systems: { code: SystemCode; tokenCount: number }[];
+  isImpersonal: boolean;
+}
+
+/** The principal parts in dictionary order. Each comes from the first of its systems in use. */
+const PRINCIPAL_PART_SYSTEMS: SystemCode[][] = [
+  ['pres.act', 'pres.mp'],
+  ['fut.act', 'fut.mid'],
+  ['aor.act', 'aor.mid'],
+  ['aor2.act', 'aor2.mid'],
+  ['perf.act'],
+  ['perf2.act'],
+  ['perf.mp'],
+  ['aor.pass'],
+  ['aor2.pass'],
+];
+
+/** An impersonal verb has the third person singular, the infinitive and the neuter participle. */
+function isImpersonalForm({ features }: InflectedForm): boolean {
+  if (features.mood === 'infinitive') return true;
+  if (features.mood === 'participle') return features.gender === 'n';
+  return features.person === 'third' && features.number === 'singular';
+}
+
+function conjugateLemma({ verbs, systems, isImpersonal }: VerbLemma): Map<SystemCode, SystemForms> {
+  return new Map(
+    systems.map(({ code, tokenCount }) => {
+      const forms = conjugateSystem(verbs, code);
+      if (forms.length === 0) throw new Error(`system "${code}" has no principal part`);
+      return [code, { tokenCount, forms: isImpersonal ? forms.filter(isImpersonalForm) : forms }];
+    }),
+  );
+}
+
+/** Generates a verb's forms. The `commonCount` most frequent and the principal parts are common. */
+export function generateVerbParadigm(
+  lemma: VerbLemma,
+  slotShares: SlotShares,
+  commonCount: number,
+): Paradigm {
+  const systemsByCode = conjugateLemma(lemma);
+  const systems = [...systemsByCode.values()];
+  const forms = systems.flatMap((system) => system.forms);
+  const weights = estimateWeights(systems, slotShares);
+
+  // A system starts with the indicative by which a dictionary cites it.
+  const [citationForm] = forms;
+  const otherParts = PRINCIPAL_PART_SYSTEMS.flatMap((codes) => {
+    const candidates = codes.flatMap((code) => systemsByCode.get(code)?.forms[0] ?? []);
+    return candidates.some((form) => form === citationForm) ? [] : candidates.slice(0, 1);
+  });
+
+  return {
+    forms: orderStudyForms(forms, {
+      headword: lemma.headword,
+      getWeight: (form) => weights.get(form) ?? 0,
+      commonCount,
+      citationFeatures: citationForm?.features ?? null,
+      isAlwaysCommon: (form) => otherParts.includes(form),
+    }),
+    citationSuffix: null,
+    principalParts: [lemma.headword, ...otherParts.map(({ text }) => text)],
+  };
+}

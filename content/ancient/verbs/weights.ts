@@ -1,0 +1,53 @@
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+import { COMMON_COLUMNS, readTable } from '@/content/lexicon/readTable';
+import type { InflectedForm } from '@/content/types';
+import { getSlotCode } from '@/lib/grammar/slotCodes';
+
+import { LEXICON_DIRECTORY } from './baseVerbs';
+
+/** Each slot's fraction of the Attic verb tokens, by slot code. */
+export type SlotShares = Map<string, number>;
+
+export interface SystemForms {
+  /** How many Attic tokens of the lemma belong to the system. */
+  tokenCount: number;
+  forms: InflectedForm[];
+}
+
+/** The share of a slot that does not occur in the corpus. */
+const UNATTESTED_SLOT_SHARE = 1e-6;
+
+/** How many tokens the shares of all verbs count for, against the tokens of one lemma. */
+const PRIOR_TOKEN_COUNT = 10;
+
+const slotShareRowSchema = z.object({ slot: z.string(), perMillion: COMMON_COLUMNS.frequency });
+
+export function readSlotShares(): SlotShares {
+  const rows = readTable(join(LEXICON_DIRECTORY, 'verbSlotShares.tsv'), slotShareRowSchema);
+  return new Map(rows.map(({ slot, perMillion }) => [slot, perMillion / 1e6]));
+}
+
+/**
+ * Estimates the token count of each form, by dividing the tokens of its system according to
+ * `slotShares`. The prior gives a rare verb the usual mix of tenses.
+ */
+export function estimateWeights(
+  systems: SystemForms[],
+  slotShares: SlotShares,
+): Map<InflectedForm, number> {
+  const weights = new Map<InflectedForm, number>();
+  for (const { tokenCount, forms } of systems) {
+    const formShares = forms.map((form) => {
+      const slotCode = getSlotCode({ ...form.features, variant: undefined });
+      return { form, share: slotShares.get(slotCode) ?? UNATTESTED_SLOT_SHARE };
+    });
+    const systemShare = formShares.reduce((sum, { share }) => sum + share, 0);
+    for (const { form, share } of formShares) {
+      weights.set(form, share * (tokenCount / systemShare + PRIOR_TOKEN_COUNT));
+    }
+  }
+  return weights;
+}

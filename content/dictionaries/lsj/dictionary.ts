@@ -53,12 +53,11 @@ function findSenses(entryIndex: EntryIndex, lemma: LemmaQuery): Sense[] {
     ...spellings.flatMap(entryIndex.findByVariant),
     ...spellings.flatMap(entryIndex.findByLooseHeadword),
   ];
-  const adjectiveMatchKind = /[ωῶ]ς$/.test(headword) ? 'indirect' : 'tentative';
   const candidates = [
     ...ownCandidates,
     ...readCandidates(verbEntries, (entry) => createNarrowestCandidate(entry, lemma, 'indirect')),
     ...adjectiveEntries.map(({ xml }) =>
-      createSubentryCandidate(parseEntry(xml), lemma, adjectiveMatchKind),
+      createSubentryCandidate(parseEntry(xml), lemma, 'tentative'),
     ),
     ...similarEntries
       .filter((rawEntry) => !ownEntries.includes(rawEntry))

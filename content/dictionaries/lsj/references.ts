@@ -1,6 +1,7 @@
 import type { EntryIndex, RawEntry } from './entryIndex';
 import type { LsjEntry } from './parseEntry';
 import { createLooseKey } from './spellings';
+import { getHeading, readTranslations } from './translations';
 
 export interface CrossReference {
   target: RawEntry;
@@ -29,8 +30,9 @@ export function findCrossReferences(
   rawEntry: RawEntry,
   entry: LsjEntry,
 ): CrossReference[] {
-  const opening = `${entry.preamble} ${entry.sections[0]?.markedText ?? ''}`;
-  if (opening.includes('‹')) return [];
+  const firstSection = entry.sections[0]?.markedText ?? '';
+  if ([entry.preamble, firstSection].flatMap(readTranslations).length > 0) return [];
+  const opening = `${entry.preamble} ${getHeading(firstSection)}`;
   return [...opening.matchAll(REFERENCE_PATTERN)].flatMap(
     ([, marker, targetName = '', sectionNumber]) => {
       const targets = findTargets(entryIndex, rawEntry, targetName);

@@ -18,16 +18,22 @@ export const DIALECT_RULES: SpellingRule[] = [
   [/ώζ/, 'ῴζ'],
   [/κλῄω$/, 'κλείω'],
   [/μείγνυ/, 'μίγνυ'],
+  [/κτίρω$/, 'κτείρω'],
+  [/ους$/, 'οος'],
+  [/οῦς$/, 'όος'],
+  [/οῦς$/, 'εός'],
+  [/ῆ$/, 'έη'],
   [/^ξ(?=[υύ])/, 'σ'],
 ];
 
-/** From a middle or impersonal headword to the first person active, which LSJ lists. */
+/** From a verb's headword to the other voice or person under which LSJ may list it. */
 export const VERB_RULES: SpellingRule[] = [
   [/ομαι$/, 'ω'],
   [/ομαι$/, 'ωμι'],
   [/[αε]μαι$/, 'ημι'],
   [/υμαι$/, 'υμι'],
   [/ει$/, 'ω'],
+  [/ω$/, 'ομαι'],
 ];
 
 /** From the loose key of an adverb or a noun to that of the adjective under which LSJ has it. */

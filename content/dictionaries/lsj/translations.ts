@@ -21,8 +21,9 @@ const CONSTRUCTION_PATTERN =
   /^(?:(?:\p{Script=Greek}{1,5}\.|τ[ιίὶ]|τιν(?:[αάὰιίὶ]|[οόὸ]ς))(?:,? |$))+$/u;
 /** An article with the abbreviated headword, as in "τὸ δ." or "ἡ -κή". */
 const SUBSTANTIVE_PATTERN = /^(?:ὁ|ἡ|τὸ|οἱ|αἱ|τὰ) (?:\p{Script=Greek}+\.|-\p{Script=Greek}+)$/u;
-/** Two or three words, none of them abbreviated or a name. */
-const IDIOM_PATTERN = /^[\p{Ll}’]+(?: [\p{Ll}’]+){1,2}$/u;
+/** A set phrase: an article or a preposition with one or two words, none abbreviated or a name. */
+const IDIOM_PATTERN =
+  /^(?:ὁ|ἡ|τὸ|οἱ|αἱ|τὰ|ἐν|ἐκ|ἐξ|εἰς|ἐς|πρὸς|ἀπὸ|ἐπὶ|διὰ|κατὰ|παρὰ|μετὰ|(?:ἀπ|ἀφ|ἐπ|ἐφ|δι|κατ|καθ|παρ)’)(?: \p{Ll}+){1,2}$/u;
 /** Italics after these words are a cognate, an antonym, a rejected reading or a class of verbs. */
 const NON_TRANSLATION_PATTERN =
   /\b(?:(?:cf|Cf|opp|sc|Lat|Skt|Goth|Lith|OHG|OE|Germ|Engl|Ital|Fr|Hebr)\.|not\b|Verbs?(?: [a-z]+)+)[^,]*$|\bobsc\./;
@@ -57,7 +58,7 @@ function interpretGreek(translation: Translation, body: string): Translation | n
     return OBJECT_PATTERN.test(phrases.join()) ? null : translation;
   }
   if (SUBSTANTIVE_PATTERN.test(greekText)) {
-    return { ...translation, labels: { ...labels, wordClass: NOUN_LABEL } };
+    return { ...translation, labels: { ...labels, wordClass: labels.wordClass ?? NOUN_LABEL } };
   }
   // Single words after a label are forms of the headword, as in "Adv. -λῶς ‹kindly›".
   const hasOnlySingleWords = !/[^,] /.test(greekText);

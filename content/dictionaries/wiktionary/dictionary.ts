@@ -3,7 +3,7 @@ import type { Sense } from '@/lib/lexicon/definitions';
 import { selectCandidate, type Candidate, type MatchKind } from '../selectCandidate';
 import { applySpellingRules, type SpellingRule } from '../spellingRules';
 import type { Dictionary, EntryReference, LemmaQuery } from '../types';
-import { indexListedTerms } from './listedTerms';
+import { indexMentions } from './mentions';
 import { parsePage, type WordSection } from './parsePage';
 
 /** From the lexicon's headword to the titles under which Wiktionary may list the same verb. */
@@ -52,7 +52,7 @@ function createCandidates(
 
 /** `pages` maps a page title to its wikitext. */
 export function createWiktionaryDictionary(pages: Record<string, string>): Dictionary {
-  const listedTerms = indexListedTerms(pages);
+  const mentions = indexMentions(pages);
   const readSections = (title: string): WordSection[] => parsePage(pages[title] ?? '');
 
   function findPageSenses(lemma: LemmaQuery): Sense[] {
@@ -70,8 +70,8 @@ export function createWiktionaryDictionary(pages: Record<string, string>): Dicti
     return selectCandidate(candidates, lemma.gloss);
   }
 
-  function findListedSenses({ headword, gloss }: LemmaQuery): Sense[] {
-    const candidates = (listedTerms.get(headword) ?? []).map((text): Candidate => ({
+  function findMentionedSenses({ headword, gloss }: LemmaQuery): Sense[] {
+    const candidates = (mentions.get(headword) ?? []).map((text): Candidate => ({
       senses: [{ level: 1, text }],
       matchKind: 'tentative',
       hasGrammarConflict: false,
@@ -82,7 +82,7 @@ export function createWiktionaryDictionary(pages: Record<string, string>): Dicti
   return {
     findSenses(lemma: LemmaQuery): Sense[] {
       const pageSenses = findPageSenses(lemma);
-      return pageSenses.length > 0 ? pageSenses : findListedSenses(lemma);
+      return pageSenses.length > 0 ? pageSenses : findMentionedSenses(lemma);
     },
     getSenses({ headword, homograph }: EntryReference, lemma: LemmaQuery): Sense[] {
       return getHomographSenses(readSections(headword), homograph, lemma);

@@ -9,11 +9,18 @@ const LABEL_JOINER_PATTERN =
 /** The label "_" stands for a space in place of a comma. */
 function formatLabels(labels: string[]): string {
   const list = labels.filter((label) => /[\p{L}\d_]/u.test(label)).join(', ');
-  return `(${list.replace(/(?:^|, )_(?:, |$)/g, ' ').replace(LABEL_JOINER_PATTERN, ' $1$2 ')})`;
+  return `(${list.replace(/,? ?_(?:, )?/g, ' ').replace(LABEL_JOINER_PATTERN, ' $1$2 ')})`;
 }
 
 function formatMention(word: string, gloss: string | undefined): string {
   return gloss ? `${word} “${gloss}”` : word;
+}
+
+/** The arguments are a British and an American word, or a stem and a British suffix. */
+function renderSpellingPair([first = '', second = '']: string[]): string {
+  return /^(?:[iy]s(?:e|ation|ing)|our|re$|$)/.test(second)
+    ? first + second
+    : `${first}, ${second}`;
 }
 
 const TEMPLATE_RENDERERS: [names: string[], render: TemplateRenderer][] = [
@@ -29,8 +36,8 @@ const TEMPLATE_RENDERERS: [names: string[], render: TemplateRenderer][] = [
     ([text = '']) => text,
   ],
   [['w', 'glossary'], ([target = '', displayedText]) => displayedText || target],
-  [['el-UK-US'], ([britishWord = '', americanWord]) => americanWord ?? britishWord],
-  [['l-UK-US'], (wordParts) => wordParts.join('')],
+  [['el-UK-US', 'l-UK-US'], renderSpellingPair],
+  [['transclude sense'], ([, englishWord = '']) => englishWord],
   [['frac'], (numbers) => numbers.join('/')],
   [[','], () => ','],
 ];
@@ -46,6 +53,7 @@ const INFLECTION_TEMPLATE_PATTERN = /^(?:infl|inflection|plural|misspelling) of$
 /** Returns the word whose senses a line with `template` shares, if any. */
 export function getSynonymTarget({ name, positional }: Template): string | undefined {
   if (name === 'form of') return positional[2];
+  if (name === 'el-Katharevousa form of') return positional[0];
   return SYNONYM_TEMPLATE_PATTERN.test(name) ? positional[1] : undefined;
 }
 

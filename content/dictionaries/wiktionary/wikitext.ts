@@ -58,6 +58,7 @@ export function renderWikitext(
   return expandTemplates(unlinkedLine, renderTemplate)
     .replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? '')
     .replace(/\(\s*\)/g, '')
+    .replace(/,(?:\s*,)+/g, ',')
     .replace(/\s+/g, ' ')
     .replace(/ (?=[,;:)])|(?<=\()[ :]+/g, '')
     .replace(/^(\([^()]*)\),? \(/, '$1, ')

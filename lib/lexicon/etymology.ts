@@ -5,6 +5,7 @@ export const RELATION_PHRASES = {
   borrowed: 'borrowed from',
   learned: 'a learned borrowing from',
   calque: 'modeled on',
+  compound: 'a compound of',
   diminutive: 'a diminutive of',
   feminine: 'the feminine of',
   neuter: 'the neuter of',

@@ -1,9 +1,9 @@
+import { getCommonCount, type CommonCounts } from '@/content/studyOrder/commonCount';
 import { orderStudyForms } from '@/content/studyOrder/orderStudyForms';
 import type { InflectedForm, Paradigm } from '@/content/types';
 import type { PartOfSpeech } from '@/lib/grammar/categories';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
 
-import { getCommonCount, type CommonCounts } from '../commonCount';
 import { formatCitationSuffix } from './citation';
 import { generateNominalForms } from './forms';
 import type { IrregularCells, NominalRow } from './rows';

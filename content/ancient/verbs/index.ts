@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { z } from 'zod';
 
 import { COMMON_COLUMNS, readTable } from '@/content/lexicon/readTable';
+import { getCommonCount, type CommonCounts } from '@/content/studyOrder/commonCount';
 import type { Paradigm } from '@/content/types';
 
-import { getCommonCount, type CommonCounts } from '../commonCount';
 import { getFrequencyPerMillion } from '../frequency';
 import { removeLengthMarks } from '../phonology/spelling';
 import type { AncientEntry } from '../types';

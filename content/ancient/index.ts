@@ -2,6 +2,7 @@ import type { LexiconEntry } from '@/content/types';
 
 import { readAncientNominals } from './nominals';
 import type { AncientEntry } from './types';
+import { readAncientVerbs } from './verbs';
 
 function compareByFrequency(first: AncientEntry, second: AncientEntry): number {
   return (
@@ -13,7 +14,7 @@ function compareByFrequency(first: AncientEntry, second: AncientEntry): number {
 
 /** Returns the Attic lexicon in rank order. */
 export function readAncientLexicon(): LexiconEntry[] {
-  return [...readAncientNominals()]
+  return [...readAncientNominals(), ...readAncientVerbs()]
     .sort(compareByFrequency)
     .map((entry, index) => ({
       ...entry,

@@ -76,7 +76,7 @@ function createTwoEndings(
 // -εα contracts to ᾱ after ε, and to ᾱ or η after ι and υ (Smyth 292 d).
 const AFTER_EPSILON = overrideCells(ENDINGS.ἀληθής, { singular: { accusative: 'ᾶ' } });
 const AFTER_IOTA = overrideCells(ENDINGS.ἀληθής, { singular: { accusative: 'ᾶ / ῆ' } });
-const RECESSIVE_IN_ES = overrideCells(ENDINGS.εὐώδης, { plural: { genitive: 'ων' } });
+const RECESSIVE_IN_ES = overrideCells(ENDINGS.εὐώδης, { plural: { genitive: 'ων / ῶν' } });
 const COMPARATIVE = overrideCells(ENDINGS.εὐδαίμων, {
   singular: { accusative: 'ονα / ω' },
   plural: { nominative: 'ονες / ους', accusative: 'ονας / ους', vocative: 'ονες / ους' },

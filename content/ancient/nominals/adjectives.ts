@@ -46,7 +46,7 @@ export function declineAdjective(word: NominalWord): GenderTables {
     return {
       m: masculine,
       f: masculine,
-      n: hasNeuter ? declineBareStemNeuter(word.stem) : undefined,
+      n: hasNeuter ? declineBareStemNeuter(nominative, word.stem) : undefined,
     };
   }
   throw new Error(`unknown adjective class "${inflectionClass}"`);

@@ -11,7 +11,7 @@ import { createForm } from '../phonology/spelling';
 export type CaseTable = Record<GrammaticalNumber, Partial<Record<Case, string>>>;
 export type GenderTables = Partial<Record<Gender, CaseTable>>;
 
-const VARIANT_SEPARATOR = ' / ';
+export const VARIANT_SEPARATOR = ' / ';
 
 export function splitVariants(cell: string | undefined): string[] {
   return cell ? cell.split(VARIANT_SEPARATOR) : [];

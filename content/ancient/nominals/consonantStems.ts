@@ -38,8 +38,8 @@ function formDativePlural(stem: string): string {
 }
 
 /** Returns the stem as a word of its own, which cannot end in a dental: γέρον, ἐλπί. */
-function formBareStem(stem: string): string {
-  return accentLikeStem(stem.replace(/[τδθ]$/, ''), stem);
+function formBareStem(nominative: string, stem: string): string {
+  return accentLikeStem(stem.replace(/[τδθ]$/, ''), nominative);
 }
 
 function declineStem(nominative: string, stem: string): CaseTable {
@@ -54,16 +54,18 @@ function declineStem(nominative: string, stem: string): CaseTable {
 export const CONSONANT_DECLENSIONS = {
   φύλαξ: declineStem,
   δαίμων: (nominative, stem) =>
-    overrideCells(declineStem(nominative, stem), { singular: { vocative: formBareStem(stem) } }),
+    overrideCells(declineStem(nominative, stem), {
+      singular: { vocative: formBareStem(nominative, stem) },
+    }),
   ἐλπίς: (nominative, stem) =>
     overrideCells(declineStem(nominative, stem), {
-      singular: { vocative: `${formBareStem(stem)} / ${nominative}` },
+      singular: { vocative: `${formBareStem(nominative, stem)} / ${nominative}` },
     }),
   χάρις: (nominative, stem) =>
     overrideCells(declineStem(nominative, stem), {
       singular: {
         accusative: nominative.replace(/ς$/, '-ν'),
-        vocative: nominative.replace(/ς$/, ''),
+        vocative: nominative.replace(/ς$/, '(ς)'),
       },
     }),
   σῶμα: (nominative, stem) =>
@@ -71,6 +73,6 @@ export const CONSONANT_DECLENSIONS = {
 } satisfies Record<string, ConsonantDeclension>;
 
 /** Declines the neuter of an adjective such as εὔελπις or ἀπάτωρ, which is its bare stem. */
-export function declineBareStemNeuter(stem: string): CaseTable {
-  return CONSONANT_DECLENSIONS.σῶμα(formBareStem(stem), stem);
+export function declineBareStemNeuter(nominative: string, stem: string): CaseTable {
+  return CONSONANT_DECLENSIONS.σῶμα(formBareStem(nominative, stem), stem);
 }

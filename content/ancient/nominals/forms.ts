@@ -19,17 +19,21 @@ function getSpellings(row: NominalRow): string[] {
   return row.spellings.length > 0 ? row.spellings : [row.headword];
 }
 
-/** Returns each spelling of `row` in each of its classes, with the primary one first. */
+/** Returns the variant at `index` of a column, whose single value otherwise applies to all. */
+function selectVariant(variants: string[], index: number): string {
+  return variants[index] ?? variants[0] ?? '';
+}
+
+/** Returns the variants of the word in `row`, with the primary one first. */
 function listWords(row: NominalRow): NominalWord[] {
-  const number = row.lacks.includes('singular') ? 'plural' : 'singular';
-  return getSpellings(row).flatMap((nominative, index) =>
-    row.class.map((inflectionClass) => ({
-      inflectionClass,
-      nominative,
-      number,
-      stem: row.stem[index] ?? '',
-    })),
-  );
+  if (row.class.length === 0) return [];
+  const spellings = getSpellings(row);
+  return Array.from({ length: Math.max(spellings.length, row.class.length) }, (_, index) => ({
+    inflectionClass: selectVariant(row.class, index),
+    nominative: selectVariant(spellings, index),
+    number: row.lacks.includes('singular') ? 'plural' : 'singular',
+    stem: selectVariant(row.stem, index),
+  }));
 }
 
 function listNounForms(row: NominalRow, irregularCells: IrregularCells): InflectedForm[] {

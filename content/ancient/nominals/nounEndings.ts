@@ -87,6 +87,10 @@ const THIRD_DECLENSION = {
     singular: { nominative: 'ις',  genitive: 'εω̆ς', dative: 'ει',     accusative: 'ιν',  vocative: 'ι' },
     plural:   { nominative: 'εις', genitive: 'εω̆ν', dative: 'εσι(ν)', accusative: 'εις', vocative: 'εις' },
   },
+  πόρτις: {
+    singular: { nominative: 'ις',  genitive: 'ιος', dative: 'ιϊ',     accusative: 'ιν',  vocative: 'ι' },
+    plural:   { nominative: 'ιες', genitive: 'ιων', dative: 'ισι(ν)', accusative: 'ιας', vocative: 'ιες' },
+  },
   πῆχυς: {
     singular: { nominative: 'υς',  genitive: 'εω̆ς', dative: 'ει',     accusative: 'υν',  vocative: 'υ' },
     plural:   { nominative: 'εις', genitive: 'εω̆ν', dative: 'εσι(ν)', accusative: 'εις', vocative: 'εις' },

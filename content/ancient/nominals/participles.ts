@@ -31,9 +31,9 @@ export const PARTICIPLE_TYPES = [
 ] as ParticipleType[];
 
 /**
- * Returns the 24 forms of a participle, each with `features` added. It omits the vocative, which
- * participles hardly use. `stem` is the unaccented text before the suffix that names `type`: λῡσ
- * for λύσας, λῡ-ο for λυόμενος. For ὤν and εἵς it is the combining breathing alone.
+ * Returns the 30 forms of a participle, each with `features` added. `stem` is the unaccented text
+ * before the suffix that names `type`: λῡσ for λύσας, λῡ-ο for λυόμενος. For ὤν and εἵς it is the
+ * combining breathing alone.
  */
 export function declineParticiple(
   stem: string,
@@ -44,5 +44,5 @@ export function declineParticiple(
     type === 'μενος' || type === 'μένος'
       ? attachGenderEndings(attachSuffix(stem, type.replace('ος', '')), ADJECTIVE_ENDINGS.ἀγαθός)
       : declineMixed(stem, PARTICIPLE_SUFFIXES[type]);
-  return listGenderForms(tables, features).filter((form) => form.features.case !== 'vocative');
+  return listGenderForms(tables, features);
 }

@@ -31,18 +31,14 @@ export type NominalRow = z.infer<typeof NOMINAL_ROW>;
 
 const SPELLING = z.string().regex(/^[\p{Script=Greek}\p{M}()/ -]+$/u, 'expected Greek spellings');
 
-/** Cells by case name, or a list in the order of `FEATURE_VALUES.case` with ~ for a gap. */
-const CASE_CELLS = z.union([
+/** Cells by case name, or a list in the order of `FEATURE_VALUES.case`. */
+const CASE_CELLS = z.preprocess(
+  (cells) =>
+    Array.isArray(cells)
+      ? Object.fromEntries(cells.map((cell, index) => [FEATURE_VALUES.case[index], cell]))
+      : cells,
   z.partialRecord(z.enum(FEATURE_VALUES.case), SPELLING),
-  z
-    .array(SPELLING.nullable())
-    .max(FEATURE_VALUES.case.length)
-    .transform((spellings) =>
-      Object.fromEntries(
-        FEATURE_VALUES.case.map((name, index) => [name, spellings[index] ?? undefined]),
-      ),
-    ),
-]);
+);
 const CASE_TABLE = z.strictObject({ singular: CASE_CELLS, plural: CASE_CELLS }).partial();
 
 /** The cells of one word that replace those of its class. */

@@ -20,7 +20,7 @@ export interface Nucleus {
 
 const DIPHTHONG = `(?:[αεου]-?ι|[αεηοω]-?υ)(?!${MACRON}?${DIAERESIS})`;
 const NUCLEUS_PATTERN = new RegExp(`(?:(${DIPHTHONG})|[αεηιουω])[\u0300-\u0345]*`, 'g');
-const LONG_VOWEL_PATTERN = new RegExp(`[ηω](?!${BREVE})|${MACRON}|${CIRCUMFLEX}|${IOTA_SUBSCRIPT}`);
+const LONG_VOWEL_PATTERN = new RegExp(`[ηω]|${MACRON}|${CIRCUMFLEX}|${IOTA_SUBSCRIPT}`);
 const FINAL_AI_OR_OI_PATTERN = new RegExp(`[αο]-?ι(?!${DIAERESIS})[\u0300-\u0345]*$`);
 
 /** Returns one nucleus per syllable of an NFD word. An unmarked α, ι or υ counts as short. */
@@ -31,7 +31,7 @@ export function findNuclei(decomposedWord: string): Nucleus[] {
   while ((match = NUCLEUS_PATTERN.exec(decomposedWord)) !== null) {
     const text = match[0];
     const isDiphthong = match[1] !== undefined;
-    const isLong = isDiphthong || LONG_VOWEL_PATTERN.test(text);
+    const isLong = isDiphthong || (LONG_VOWEL_PATTERN.test(text) && !text.includes(BREVE));
     nuclei.push({ text, startIndex: match.index, isLong });
   }
   return nuclei;

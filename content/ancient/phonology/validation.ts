@@ -50,7 +50,7 @@ export function findSpellingError(text: string): string | null {
  * Returns the rule of accent that a displayed word breaks, or null. An α, ι or υ may have either
  * length. The rules do not apply to clitics (μοι), or across an enclitic suffix (ὥστε).
  */
-export function findAccentError(text: string, isOptative = false): string | null {
+export function findAccentError(text: string, isFinalDiphthongLong = false): string | null {
   const word = text.normalize('NFD');
   const nuclei = findNuclei(word);
   const [accented, ...otherAccented] = nuclei.filter((nucleus) => getAccentType(nucleus) !== null);
@@ -62,7 +62,7 @@ export function findAccentError(text: string, isOptative = false): string | null
   if (isCircumflex && SHORT_VOWEL_PATTERN.test(accented.text)) return 'circumflex on a short vowel';
 
   const isUltimaShort =
-    SHORT_VOWEL_PATTERN.test(ultima.text) || (hasFinalAiOrOi(word) && !isOptative);
+    SHORT_VOWEL_PATTERN.test(ultima.text) || (hasFinalAiOrOi(word) && !isFinalDiphthongLong);
   const isUltimaLong = ultima.isLong && !isUltimaShort;
   if (accented === ultima) return null;
   if (accented === nuclei.at(-2)) {

@@ -1,6 +1,9 @@
-import type { InflectedForm, LexiconEntry } from '@/content/types';
+import type { InflectedForm, LexiconEntry, VerificationResult } from '@/content/types';
 import { FEATURE_NAMES, type Features } from '@/lib/grammar/features';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
+
+import { createForm, removeLengthMarks } from '../phonology/spelling';
+import { groupByKeys } from './groupByKeys';
 
 /** One cell of a published paradigm. */
 export interface ReferenceCell {
@@ -19,19 +22,17 @@ export interface CellComparison {
   description: string;
 }
 
-/** Maps each headword and alternative headword to its entries, of which homographs have several. */
-export function indexByHeadword(entries: LexiconEntry[]): Map<string, LexiconEntry[]> {
-  const entriesByHeadword = new Map<string, LexiconEntry[]>();
-  for (const entry of entries) {
-    for (const headword of [entry.headword, ...entry.alternativeHeadwords]) {
-      entriesByHeadword.set(headword, [...(entriesByHeadword.get(headword) ?? []), entry]);
-    }
-  }
-  return entriesByHeadword;
+export function createReferenceCell(
+  headword: string,
+  features: Features,
+  markedSpellings: string[],
+): ReferenceCell {
+  const { text, alternatives } = createForm(features, markedSpellings);
+  return { headword: removeLengthMarks(headword), features, spellings: [text, ...alternatives] };
 }
 
 /** Compares a reference cell with `forms`, the generated forms that fill the same cell. */
-export function compareCell(cell: ReferenceCell, forms: InflectedForm[]): CellComparison {
+function compareCell(cell: ReferenceCell, forms: InflectedForm[]): CellComparison {
   const spellings = forms.flatMap((form) => [form.text, ...form.alternatives]);
   const slot = `${cell.headword} ${getSlotCode(cell.features)}`;
   return {
@@ -49,20 +50,58 @@ function fillsCell(form: InflectedForm, cell: ReferenceCell): boolean {
   );
 }
 
-/** Compares each reference cell whose headword is in `entries`, and skips the others. */
-export function compareCells(entries: LexiconEntry[], cells: ReferenceCell[]): CellComparison[] {
-  const entriesByHeadword = indexByHeadword(entries);
-  const formsByHeadword = new Map<string, InflectedForm[] | undefined>();
-  for (const headword of new Set(cells.map((cell) => cell.headword))) {
-    const homographs = entriesByHeadword.get(headword);
-    formsByHeadword.set(
-      headword,
-      homographs?.flatMap((entry) => entry.generateParadigm().forms),
-    );
-  }
+/** Tells the noun κύριος from the adjective: only a noun has a case without a gender. */
+function hasPartOfSpeech({ partOfSpeech }: LexiconEntry, { features }: ReferenceCell): boolean {
+  if (features.mood !== undefined) return partOfSpeech === 'verb';
+  if (features.gender === undefined) return partOfSpeech === 'noun';
+  return ['adjective', 'pronoun', 'article'].includes(partOfSpeech);
+}
 
-  return cells.flatMap((cell) => {
-    const cellForms = formsByHeadword.get(cell.headword)?.filter((form) => fillsCell(form, cell));
-    return cellForms === undefined ? [] : compareCell(cell, cellForms);
+/** Compares each reference cell whose lemma is in `entries`, and skips the others. */
+export function compareCells(entries: LexiconEntry[], cells: ReferenceCell[]): CellComparison[] {
+  const entriesByHeadword = groupByKeys(entries, (entry) => [
+    entry.headword,
+    ...entry.alternativeHeadwords,
+  ]);
+  return [...groupByKeys(cells, (cell) => [cell.headword])].flatMap(([headword, headwordCells]) => {
+    const homographs = (entriesByHeadword.get(headword) ?? [])
+      .map((entry) => ({ entry, forms: entry.generateParadigm().forms }))
+      // A search alias such as πλόος for πλοῦς names a paradigm that the lexicon does not have.
+      .filter(
+        ({ entry, forms }) =>
+          entry.headword === headword || forms.some((form) => form.alternatives.includes(headword)),
+      );
+    return headwordCells.flatMap((cell) => {
+      const lemmas = homographs.filter(({ entry }) => hasPartOfSpeech(entry, cell));
+      const cellForms = lemmas.flatMap(({ forms }) =>
+        forms.filter((form) => fillsCell(form, cell)),
+      );
+      return lemmas.length === 0 ? [] : compareCell(cell, cellForms);
+    });
   });
+}
+
+/** Returns the agreement with a reference, then that of primary forms alone, then the cells in use. */
+export function summarizeComparisons(
+  referenceName: string,
+  comparisons: CellComparison[],
+  minimumRate: number,
+): VerificationResult[] {
+  const summarize = (
+    measure: string,
+    isMatch: (comparison: CellComparison) => boolean,
+  ): VerificationResult => ({
+    label: `Ancient, ${referenceName}: ${measure}`,
+    matchCount: comparisons.filter(isMatch).length,
+    totalCount: comparisons.length,
+    minimumRate: null,
+    mismatches: comparisons
+      .filter((comparison) => !isMatch(comparison))
+      .map(({ description }) => description),
+  });
+  return [
+    { ...summarize('cells', ({ isMatch }) => isMatch), minimumRate },
+    summarize('primary forms', ({ isPrimaryMatch }) => isPrimaryMatch),
+    summarize('cells in use', ({ isMissing }) => !isMissing),
+  ];
 }

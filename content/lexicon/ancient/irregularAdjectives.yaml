@@ -95,6 +95,21 @@
       accusative: πρᾶ-α / πρα-έα
       vocative: πρᾶ-α / πρα-έα
 
+ἥμισυς:
+  m:
+    singular:
+      genitive: ἡμίσ-εος / ἡμίσ-ους
+    plural:
+      genitive: ἡμίσ-εων / ἡμισ-έων
+  n:
+    singular:
+      genitive: ἡμίσ-εος / ἡμίσ-ους
+    plural:
+      nominative: ἡμίσ-εα / ἡμίσ-η
+      genitive: ἡμίσ-εων / ἡμισ-έων
+      accusative: ἡμίσ-εα / ἡμίσ-η
+      vocative: ἡμίσ-εα / ἡμίσ-η
+
 πάμπολυς:
   m:
     singular: [πάμπολ-υς, παμπόλλ-ου, παμπόλλ-ῳ, πάμπολ-υν]
@@ -105,6 +120,12 @@
   n:
     singular: [πάμπολ-υ, παμπόλλ-ου, παμπόλλ-ῳ, πάμπολ-υ]
     plural: [πάμπολλ-α, παμπόλλ-ων, παμπόλλ-οις, πάμπολλ-α]
+
+χαρίεις:
+  n:
+    singular:
+      nominative: χαρί-εν / χάρι-εν
+      accusative: χαρί-εν / χάρι-εν
 
 μάκαρ:
   f:
@@ -133,6 +154,13 @@
     plural:
       nominative: σᾶ
       accusative: σᾶ
+
+δῖος:
+  f:
+    singular:
+      nominative: δῖ-α / δί-α
+      accusative: δῖ-αν / δί-αν
+      vocative: δῖ-α / δί-α
 
 πλέως:
   f:

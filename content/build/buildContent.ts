@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { LANGUAGES, MAX_FREQUENCY_RANK, type Language } from '@/lib/grammar/categories';
 
 import { packClips, type AudioClip } from '../audio/packClips';
-import type { loadDefinitions } from '../dictionaries/loadDefinitions';
+import type { LoadedDefinitions } from '../dictionaries/loadDefinitions';
 import { readLexicon } from '../lexicon/readLexicon';
 import { hasMirror } from '../sources/mirror';
 import { runBackgroundTask } from './backgroundTask';
@@ -14,35 +14,42 @@ import {
   writeDefinitionsAndAudioKeys,
 } from './contentDatabase';
 import { CONTENT_VERSION } from './contentVersion';
-import { hashInputs, writeFileAtomically } from './files';
+import { writeFileAtomically } from './files';
 import { AUDIO_PACK_PATH, DATABASE_PATH, MANIFEST_PATH } from './paths';
 import { rankLemmas, type RankedLemma } from './rankedLemmas';
-
-type DefinitionsResult = Awaited<ReturnType<typeof loadDefinitions>>;
+import type { AudioTaskInput } from './tasks/audio';
+import type { DefinitionsTaskInput } from './tasks/definitions';
 
 const MAX_AUDIO_RANKS: Record<BuildMode, number> = {
   development: 1_000,
   release: MAX_FREQUENCY_RANK,
 };
 
-function runDefinitionsTask(lemmas: RankedLemma[], mode: BuildMode): Promise<DefinitionsResult> {
-  const inputHash = hashInputs(['content/dictionaries', 'content/sources', 'lib/greek'], {
-    hasMirror: hasMirror(),
-    lemmas,
+function runDefinitionsTask(lemmas: RankedLemma[], mode: BuildMode): Promise<LoadedDefinitions> {
+  const entries = lemmas.map(({ entry }) => entry);
+  return runBackgroundTask<DefinitionsTaskInput, LoadedDefinitions>({
+    fileName: 'definitions.ts',
+    cacheName: `definitions-${mode}`,
+    input: { entries, isRelease: mode === 'release', hasMirror: hasMirror() },
+    codeDirectories: ['content/dictionaries', 'content/sources', 'lib/greek'],
   });
-  return runBackgroundTask('definitions', [mode], inputHash);
 }
 
 function runAudioTask(
   lemmas: RankedLemma[],
+  mode: BuildMode,
   language: Language,
-  maxRank: number,
 ): Promise<AudioClip[]> {
-  const spokenWords = lemmas
-    .filter(({ entry, frequencyRank }) => entry.language === language && frequencyRank <= maxRank)
-    .map(({ entry }) => [entry.id, entry.phoneticSpelling]);
-  const inputHash = hashInputs(['content/audio', 'content/ipa'], spokenWords);
-  return runBackgroundTask('audio', [language, String(maxRank)], inputHash);
+  const words = lemmas
+    .filter(({ entry }) => entry.language === language)
+    .slice(0, MAX_AUDIO_RANKS[mode])
+    .map(({ entry: { id, phoneticSpelling } }) => ({ id, phoneticSpelling }));
+  return runBackgroundTask<AudioTaskInput, AudioClip[]>({
+    fileName: 'audio.ts',
+    cacheName: `audio-${language}-${mode}`,
+    input: { language, words },
+    codeDirectories: ['content/audio', 'content/ipa'],
+  });
 }
 
 function formatMegabytes(bytes: Uint8Array): string {
@@ -56,7 +63,7 @@ export async function buildContent(mode: BuildMode): Promise<{ hasDictionaries: 
   // The background tasks are started first, so that they run while this process writes the forms.
   const [{ definitionsById, hasDictionaries }, clipsByLanguage, database] = await Promise.all([
     runDefinitionsTask(lemmas, mode),
-    Promise.all(LANGUAGES.map((language) => runAudioTask(lemmas, language, MAX_AUDIO_RANKS[mode]))),
+    Promise.all(LANGUAGES.map((language) => runAudioTask(lemmas, mode, language))),
     createContentDatabase(lemmas, CONTENT_VERSION, (lemmaCount) =>
       console.log(`Forms: ${lemmaCount} of ${lemmas.length} lemmas`),
     ),

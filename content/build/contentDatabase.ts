@@ -20,6 +20,8 @@ export async function createContentDatabase(
 ): Promise<Database> {
   const etymologiesById = resolveEtymologies(lemmas.map(({ entry }) => entry));
   const database = new (await initSqlJs()).Database();
+  // A failed build is discarded, so it needs no journal. The cache, in KiB, holds the whole file.
+  database.run('PRAGMA journal_mode = OFF; PRAGMA cache_size = -150000');
   database.run(CONTENT_SCHEMA);
   database.run('BEGIN');
   database.run('INSERT INTO content_meta (content_version, built_at) VALUES (?, ?)', [

@@ -43,24 +43,24 @@ export class SlotWriter {
     );
   }
 
+  private getOrCreateSlotKey(entry: LexiconEntry, deck: Deck, cell: Features): number {
+    const features = deck === 'noun' ? { ...cell, gender: entry.gender } : cell;
+    const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
+    return this.slots.getOrCreateKey(`${entry.language} ${deck} ${featureValues.join()}`, (key) =>
+      this.insertSlot.run([key, entry.language, deck, getSlotCode(cell), ...featureValues]),
+    );
+  }
+
   /** Returns the forms in `slotKey` order, and inserts each slot that no earlier lemma had. */
   assignSlots(entry: LexiconEntry, forms: StudyForm[]): SlottedForm[] {
-    const usedCodes = new Set<string>();
+    const usedSlotKeys = new Set<number>();
     const slottedForms = forms.map((form, studyOrder): SlottedForm => {
-      const code = getSlotCode(form.features);
-      if (usedCodes.has(code)) throw new Error(`"${entry.id}" has two forms in the slot "${code}"`);
-      usedCodes.add(code);
-
       const deck = getDeck(entry, form.features);
-      const gender = deck === 'noun' ? entry.gender : form.features.gender;
-      const slotKey = this.slots.getOrCreateKey(
-        `${entry.language} ${deck} ${code} ${gender}`,
-        (key) => {
-          const features = { ...form.features, gender };
-          const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
-          this.insertSlot.run([key, entry.language, deck, code, ...featureValues]);
-        },
-      );
+      const slotKey = this.getOrCreateSlotKey(entry, deck, form.features);
+      if (usedSlotKeys.has(slotKey)) {
+        throw new Error(`"${entry.id}" has two forms in the slot "${getSlotCode(form.features)}"`);
+      }
+      usedSlotKeys.add(slotKey);
       return { form, studyOrder, deck, slotKey };
     });
     return slottedForms.sort((first, second) => first.slotKey - second.slotKey);

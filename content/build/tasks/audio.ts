@@ -1,23 +1,23 @@
-import { z } from 'zod';
-
-import { LANGUAGES } from '@/lib/grammar/categories';
+import type { Language } from '@/lib/grammar/categories';
 
 import type { AudioClip } from '../../audio/packClips';
 import { createSynthesizer } from '../../audio/synthesizer';
 import { transcribeToIpa } from '../../ipa/transcribe';
-import { readLexicon } from '../../lexicon/readLexicon';
+import type { LexiconEntry } from '../../types';
 import { serveBackgroundTask } from '../backgroundTask';
 
-const PROGRESS_INTERVAL = 500;
-const ARGUMENTS_SCHEMA = z.tuple([z.enum(LANGUAGES), z.coerce.number()]);
+export interface AudioTaskInput {
+  language: Language;
+  words: Pick<LexiconEntry, 'id' | 'phoneticSpelling'>[];
+}
 
-serveBackgroundTask(async (taskArguments): Promise<AudioClip[]> => {
-  const [language, maxRank] = ARGUMENTS_SCHEMA.parse(taskArguments);
-  const entries = readLexicon(language).slice(0, maxRank);
+const PROGRESS_INTERVAL = 500;
+
+serveBackgroundTask(async ({ language, words }: AudioTaskInput): Promise<AudioClip[]> => {
   const synthesizeClip = await createSynthesizer(language);
-  return entries.map(({ id, phoneticSpelling }, index) => {
+  return words.map(({ id, phoneticSpelling }, index) => {
     if ((index + 1) % PROGRESS_INTERVAL === 0) {
-      console.log(`Audio (${language}): ${index + 1} of ${entries.length} clips`);
+      console.log(`Audio (${language}): ${index + 1} of ${words.length} clips`);
     }
     return { lemmaId: id, mp3: synthesizeClip(transcribeToIpa(phoneticSpelling, language)) };
   });

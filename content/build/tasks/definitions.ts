@@ -1,9 +1,14 @@
-import { LANGUAGES } from '@/lib/grammar/categories';
-
 import { loadDefinitions } from '../../dictionaries/loadDefinitions';
-import { readLexicon } from '../../lexicon/readLexicon';
+import type { LexiconEntry } from '../../types';
 import { serveBackgroundTask } from '../backgroundTask';
 
-serveBackgroundTask(([mode]) =>
-  loadDefinitions(LANGUAGES.flatMap(readLexicon), { isRelease: mode === 'release' }),
+export interface DefinitionsTaskInput {
+  entries: LexiconEntry[];
+  isRelease: boolean;
+  /** Part of the cache key, so that the task runs again when a mirror appears. */
+  hasMirror: boolean;
+}
+
+serveBackgroundTask(({ entries, isRelease }: DefinitionsTaskInput) =>
+  loadDefinitions(entries, { isRelease }),
 );

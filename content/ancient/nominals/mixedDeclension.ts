@@ -1,6 +1,6 @@
 import { ROUGH_BREATHING, SMOOTH_BREATHING } from '@/lib/greek/diacritics';
 
-import { findAccent, placePersistentAccent } from '../phonology/accent';
+import { hasAccent, placePersistentAccent } from '../phonology/accent';
 import { addBreathing } from '../phonology/breathing';
 import { countSyllables } from '../phonology/syllables';
 import { deriveNeuter } from './adjectiveEndings';
@@ -26,7 +26,7 @@ export function attachSuffix(base: string, suffix: string): string {
   if (base === SMOOTH_BREATHING || base === ROUGH_BREATHING)
     return `-${addBreathing(suffix, base)}`;
   const word = base.includes('-') ? `${base}${suffix}` : `${base}-${suffix}`;
-  return findAccent(suffix) === null ? placePersistentAccent(word, countSyllables(base) - 1) : word;
+  return hasAccent(suffix) ? word : placePersistentAccent(word, countSyllables(base) - 1);
 }
 
 /** Declines a word with a third-declension masculine and neuter and a first-declension feminine. */

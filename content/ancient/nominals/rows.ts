@@ -3,30 +3,40 @@ import { z } from 'zod';
 import { COMMON_COLUMNS } from '@/content/lexicon/readTable';
 import { FEATURE_VALUES } from '@/lib/grammar/features';
 
+import { removeLengthMarks } from '../phonology/spelling';
 import { splitVariants } from './caseTable';
 
 const VARIANTS = z.string().default('').transform(splitVariants);
 
 /** A row of any table but the verbs. A table omits the columns that its words do not need. */
-export const NOMINAL_ROW = z.strictObject({
-  ...COMMON_COLUMNS,
-  tieBreakFrequency: COMMON_COLUMNS.frequency,
-  /** The headword with vowel lengths, then its other standard spellings. Empty if it has neither. */
-  spellings: VARIANTS,
-  /** Headwords under which other dictionaries list the word. They are searchable, not declined. */
-  aliases: VARIANTS,
-  gender: VARIANTS.pipe(z.array(z.enum(FEATURE_VALUES.gender))),
-  /** Model words. Empty for an uninflected word, and for one that the YAML file spells out. */
-  class: VARIANTS,
-  /** For a consonant stem, one accented stem per spelling. */
-  stem: VARIANTS,
-  /** The cells that are not in use. */
-  lacks: VARIANTS.pipe(
-    z.array(z.enum([...FEATURE_VALUES.number, ...FEATURE_VALUES.case, ...FEATURE_VALUES.gender])),
-  ),
-  comparative: VARIANTS,
-  superlative: VARIANTS,
-});
+export const NOMINAL_ROW = z
+  .strictObject({
+    ...COMMON_COLUMNS,
+    tieBreakFrequency: COMMON_COLUMNS.frequency,
+    /** The headword with vowel lengths, then its other standard spellings. Empty if it has neither. */
+    spellings: VARIANTS,
+    /** Headwords under which other dictionaries list the word. They are searchable, not declined. */
+    aliases: VARIANTS,
+    gender: VARIANTS.pipe(z.array(z.enum(FEATURE_VALUES.gender))),
+    /** Model words. Empty for an uninflected word, and for one that the YAML file spells out. */
+    class: VARIANTS,
+    /** For a consonant stem, one accented stem per spelling. */
+    stem: VARIANTS,
+    /** The cells that are not in use. */
+    lacks: VARIANTS.pipe(
+      z.array(z.enum([...FEATURE_VALUES.number, ...FEATURE_VALUES.case, ...FEATURE_VALUES.gender])),
+    ),
+    comparative: VARIANTS,
+    superlative: VARIANTS,
+  })
+  .refine(
+    ({ spellings: [spelling], headword }) =>
+      spelling === undefined || removeLengthMarks(spelling) === headword,
+    {
+      path: ['spellings'],
+      error: 'expected the headword, with its length marks, as the first spelling',
+    },
+  );
 export type NominalRow = z.infer<typeof NOMINAL_ROW>;
 
 const SPELLING = z.string().regex(/^[\p{Script=Greek}\p{M}()/ -]+$/u, 'expected Greek spellings');

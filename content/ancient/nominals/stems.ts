@@ -1,6 +1,6 @@
 import { removeDiacritics } from '@/lib/greek/diacritics';
 
-import { findAccent, placePersistentAccent, removeAccent } from '../phonology/accent';
+import { findAccent, hasAccent, placePersistentAccent, removeAccent } from '../phonology/accent';
 import { countSyllables } from '../phonology/syllables';
 import { createCaseTable, splitVariants, type CaseTable, type GenderTables } from './caseTable';
 import type { NominalWord } from './types';
@@ -35,9 +35,9 @@ export function attachEndings(stem: string, endings: CaseTable): CaseTable {
     const isGenitiveOrDative = grammaticalCase === 'genitive' || grammaticalCase === 'dative';
     const ultimaAccent = isGenitiveOrDative ? 'circumflex' : 'acute';
     return splitVariants(endings[number][grammaticalCase]).map((ending) =>
-      findAccent(ending) === null
-        ? placePersistentAccent(`${prefix}${ending}`, accentIndex, { ultimaAccent })
-        : `${prefix}${ending}`,
+      hasAccent(ending)
+        ? `${prefix}${ending}`
+        : placePersistentAccent(`${prefix}${ending}`, accentIndex, { ultimaAccent }),
     );
   });
 }

@@ -28,9 +28,13 @@ interface RecessiveAccentOptions {
   isOptative?: boolean;
 }
 
-const ACCENT_PATTERN = new RegExp(`${ACUTE}|${CIRCUMFLEX}`, 'g');
+const ACCENT_PATTERN = new RegExp(`${ACUTE}|${CIRCUMFLEX}`);
 const DOUBLE_CONSONANT_END_PATTERN = /[ξψ]$/;
 const UNMARKED_VOWEL_PATTERN = /^[αιυ][\u0300-\u0342]*$/;
+
+export function hasAccent(word: string): boolean {
+  return ACCENT_PATTERN.test(word.normalize('NFD'));
+}
 
 /** Returns the first accent of `word`, or null if it has none. */
 export function findAccent(word: string): Accent | null {

@@ -24,8 +24,11 @@ function expandMovableConsonant(spelling: string): string[] {
 /** Builds a paradigm cell from its marked spellings. The first one supplies the primary text. */
 export function createForm(features: Features, markedSpellings: readonly string[]): InflectedForm {
   const spellings = markedSpellings.map(removeLengthMarks);
-  const texts = spellings.flatMap((spelling) => expandMovableConsonant(spelling.replace('-', '')));
-  const [text, ...alternatives] = new Set(texts);
+  const texts = new Set<string>();
+  for (const spelling of spellings) {
+    for (const text of expandMovableConsonant(spelling.replace('-', ''))) texts.add(text);
+  }
+  const [text, ...alternatives] = texts;
   if (text === undefined) {
     throw new Error(`markedSpellings is empty for features ${JSON.stringify(features)}`);
   }

@@ -18,7 +18,8 @@ export interface Nucleus {
   isLong: boolean;
 }
 
-const DIPHTHONG = `(?:[αεου]-?ι|[αεηοω]-?υ)(?!${MACRON}?${DIAERESIS})`;
+// A υ belongs to a following ι rather than to a preceding vowel: ἀκηκο-υῖα.
+const DIPHTHONG = `(?:[αεου]-?ι|[αεηοω]-?υ(?!ι))(?!${MACRON}?${DIAERESIS})`;
 const NUCLEUS_PATTERN = new RegExp(`(?:(${DIPHTHONG})|[αεηιουω])[\u0300-\u0345]*`, 'g');
 const LONG_VOWEL_PATTERN = new RegExp(`[ηω]|${MACRON}|${CIRCUMFLEX}|${IOTA_SUBSCRIPT}`);
 const FINAL_AI_OR_OI_PATTERN = new RegExp(`[αο]-?ι(?!${DIAERESIS})[\u0300-\u0345]*$`);

@@ -1,3 +1,4 @@
+import { createSearchKey } from '@/lib/greek/searchKey';
 import type {
   Etymology,
   EtymologyRelation,
@@ -74,24 +75,26 @@ function resolveChain(
   return chain.map((step) => ({ ...step, terms: step.terms.map(resolveTerm) }));
 }
 
-/**
- * Returns the Ancient lemma that the Modern `entry` continues: the first one in `chain` that is
- * reached through whole words. Beyond the first step, it must have the same part of speech.
- */
+/** Tells a continuation of `ancestor` from a derivative of it, such as an adjective of a noun. */
+function isSameWord(ancestor: LexiconEntry, entry: LexiconEntry): boolean {
+  const hasSameSpelling = createSearchKey(ancestor.headword) === createSearchKey(entry.headword);
+  return hasSameSpelling || ancestor.partOfSpeech === entry.partOfSpeech;
+}
+
+/** Returns the Ancient lemma that the Modern `entry` continues, through whole words only. */
 function findAncestor(
   chain: ParsedStep[],
   entry: LexiconEntry,
   index: HeadwordIndex,
 ): LexiconEntry | undefined {
-  for (const [stepIndex, { qualifier, relation, terms }] of chain.entries()) {
+  for (const { qualifier, relation, terms } of chain) {
     const [term, ...otherTerms] = terms;
     const isDescent = DESCENT_RELATIONS.includes(relation) && !qualifier && otherTerms.length === 0;
     if (!term || !isDescent || term.languageCode === DEFAULT_LANGUAGE_CODES.modern)
       return undefined;
 
     const ancestor = findLinkedEntry(term, entry, index);
-    if (ancestor)
-      return stepIndex === 0 || ancestor.partOfSpeech === entry.partOfSpeech ? ancestor : undefined;
+    if (ancestor) return isSameWord(ancestor, entry) ? ancestor : undefined;
   }
   return undefined;
 }

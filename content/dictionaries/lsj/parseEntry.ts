@@ -39,7 +39,7 @@ export function parseEntry(entryXml: string): LsjEntry {
   const openTags: string[] = [];
   let section = preamble;
 
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ position: false, xmlns: false });
   parser.on('opentag', ({ name, attributes }) => {
     openTags.push(name);
     if (CITATION_TAGS.has(name)) section.markedText += '§';

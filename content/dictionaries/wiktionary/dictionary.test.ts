@@ -1,0 +1,118 @@
+import { createWiktionaryDictionary } from './dictionary';
+
+// All words and pages are invented. Only the markup follows Wiktionary.
+const formatPage = (...lines) => ['==Greek==', ...lines].join('\n');
+const formatOutline = (senses) => senses.map(({ level, text }) => `${level} ${text}`);
+
+const createLemma = (overrides) => ({
+  headword: 'βλέμος',
+  alternativeHeadwords: [],
+  partOfSpeech: 'noun',
+  gender: 'm',
+  gloss: 'stack',
+  ...overrides,
+});
+
+const findOutline = (pages, lemma) =>
+  formatOutline(createWiktionaryDictionary(pages).findSenses(createLemma(lemma)));
+
+const HOMOGRAPH_PAGE = formatPage(
+  '===Etymology 1===',
+  '====Noun====',
+  '# whistle',
+  '===Etymology 2===',
+  '====Noun====',
+  '# stack',
+);
+
+it.each([
+  ["[[stack]], ''[[heap#Noun|heaps]]''.", 'stack, heaps'],
+  ['{{lb|el|often|_|informal|or|rare}} {{l|en|stack}}', '(often informal or rare) stack'],
+  ['{{lb|el|with {{m|el|από}}}} stack {{gloss|of [[wood|logs]]}}', '(with από) stack (of logs)'],
+  ['stack<ref>{{R:Book}}</ref><!-- check --> {{C|el|Wood}}', 'stack'],
+  ['{{diminutive of|el|βλέμα|t=stack}}', 'diminutive of βλέμα “stack”'],
+  ['{{l-UK-US|stack|ise}}; {{l-UK-US|stacque|stack}}', 'stackise; stacque, stack'],
+])('renders %s as plain text', (wikitext, expectedText) => {
+  expect(findOutline({ βλέμος: formatPage('===Noun===', `# ${wikitext}`) })).toEqual([
+    `1 ${expectedText}`,
+  ]);
+});
+
+it('keeps subsenses and omits examples and inflections', () => {
+  const page = formatPage(
+    '===Noun===',
+    '# stack',
+    '#: an example',
+    '## woodpile',
+    '# {{infl of|el|βλέμα||gen|s}}',
+  );
+
+  expect(findOutline({ βλέμος: page })).toEqual(['1 stack', '2 woodpile']);
+});
+
+it('reads only the Modern Greek part of a page', () => {
+  const page = [
+    '==Ancient Greek==',
+    '===Noun===',
+    '# altar',
+    formatPage('===Noun===', '# heap'),
+    '==Pontic Greek==',
+    '===Noun===',
+    '# hill',
+  ];
+
+  expect(findOutline({ βλέμος: page.join('\n') })).toEqual(['1 heap']);
+});
+
+it('prefers the section with the part of speech and the gender of the lemma', () => {
+  const page = formatPage(
+    '===Adjective===',
+    '# neat',
+    '===Noun===',
+    '{{el-noun|n}}',
+    '# hill',
+    '===Noun===',
+    '{{el-noun|m}}',
+    '# heap',
+  );
+
+  expect(findOutline({ βλέμος: page })).toEqual(['1 heap']);
+});
+
+it('prefers the homograph that matches the gloss', () => {
+  expect(findOutline({ βλέμος: HOMOGRAPH_PAGE })).toEqual(['1 stack']);
+});
+
+it('returns a referenced homograph', () => {
+  const dictionary = createWiktionaryDictionary({ βλέμος: HOMOGRAPH_PAGE });
+
+  const senses = dictionary.getSenses(
+    { headword: 'βλέμος', homograph: 1, sectionPaths: [] },
+    createLemma(),
+  );
+
+  expect(formatOutline(senses)).toEqual(['1 whistle']);
+});
+
+it('follows an alternative form', () => {
+  const pages = {
+    βλέμος: formatPage('===Noun===', '# {{alternative form of|el|βλέμας}}'),
+    βλέμας: formatPage('===Noun===', '# heap'),
+  };
+
+  expect(findOutline(pages)).toEqual(['1 heap']);
+});
+
+it.each([
+  '* {{l|el|βλέμος||small stack}}',
+  '* {{l|el|βλέμος|g=m|t=small stack}}',
+  '|βλέμος<g:m><t:small stack>',
+])('defines a word without a page by the mention %s', (mention) => {
+  expect(findOutline({ βλέμα: formatPage('====Related terms====', mention) })).toEqual([
+    '1 small stack',
+  ]);
+});
+
+it('ignores a mention that does not match the gloss', () => {
+  expect(findOutline({ βλέμα: formatPage('* {{l|el|βλέμος||whistle}}') })).toEqual([]);
+});

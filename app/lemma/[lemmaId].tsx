@@ -1,0 +1,1 @@
+export { LemmaScreen as default } from '@/components/lexicon/LemmaScreen';

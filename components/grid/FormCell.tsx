@@ -1,0 +1,68 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FormText } from '@/components/ui/FormText';
+import { Touchable } from '@/components/ui/Touchable';
+import { CORNER } from '@/constants/layout';
+import { createStylesHook } from '@/hooks/createStylesHook';
+import { describeFeatures } from '@/lib/grammar/labels';
+import type { Form } from '@/lib/lexicon/forms';
+import type { LearningStage } from '@/lib/lexicon/lemmaCards';
+
+import { CELL_PADDING, STAGE_MARK_GAP } from './gridLayout';
+import { StageMark } from './StageMark';
+
+interface FormCellProps {
+  form: Form;
+  width: number;
+  stage: LearningStage;
+  /** The form was searched for, or is that of the review card. */
+  isMarked: boolean;
+  isSelected: boolean;
+  onSelect: (form: Form) => void;
+}
+
+export const FormCell = memo(function FormCell({
+  form,
+  width,
+  stage,
+  isMarked,
+  isSelected,
+  onSelect,
+}: FormCellProps): ReactNode {
+  const styles = useStyles();
+  const label = `${form.text}, ${describeFeatures(form.features)}, ${stage}`;
+  return (
+    <Touchable
+      aria-label={isMarked ? `${label}, marked` : label}
+      aria-selected={isSelected}
+      style={[styles.cell, { width }]}
+      onPress={() => onSelect(form)}
+    >
+      {(isMarked || isSelected) && (
+        <View style={[styles.outline, isMarked && styles.marked, isSelected && styles.selected]} />
+      )}
+      <StageMark stage={stage} />
+      <FormText form={form} variant="grid" />
+    </Touchable>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  // The column's width includes the right padding. Leaving it unset means that no form can wrap.
+  cell: {
+    paddingLeft: CELL_PADDING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: STAGE_MARK_GAP,
+  },
+  outline: {
+    position: 'absolute',
+    inset: 2,
+    borderRadius: CORNER.control,
+    borderWidth: 1,
+    borderColor: colors.accent,
+  },
+  marked: { backgroundColor: colors.accentTint },
+  selected: { borderWidth: 2 },
+}));

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { GreekText } from '@/components/ui/GreekText';
+import { useFittedGreekStyle } from '@/components/ui/useFittedGreekStyle';
+import { GUTTER, SPACE } from '@/constants/layout';
+
+import { EntryPanel } from './EntryPanel';
+
+export function PrincipalPartsPanel({ principalParts }: { principalParts: string[] }): ReactNode {
+  // A no-break space keeps a particle on the line of its verb.
+  const text = principalParts.map((part) => part.replaceAll(' ', '\u00A0')).join(', ');
+  const textStyle = useFittedGreekStyle(text, 'list', 2 * (GUTTER + SPACE.lg));
+  return (
+    <EntryPanel title="Principal parts">
+      <GreekText selectable variant="list" style={textStyle}>
+        {text}
+      </GreekText>
+    </EntryPanel>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { GreekText } from '@/components/ui/GreekText';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { GREEK_STYLES } from '@/constants/typography';
+import { summarizeMatches } from '@/lib/lexicon/matchSummaries';
+import type { SearchResult } from '@/lib/lexicon/search';
+
+import { HighlightedText } from './HighlightedText';
+import { LemmaRow } from './LemmaRow';
+
+const MAX_SUMMARY_COUNT = 2;
+
+interface SearchResultRowProps {
+  result: SearchResult;
+  query: string;
+}
+
+/** A lemma with the inflected forms that matched `query`, and their parses. */
+export function SearchResultRow({ result, query }: SearchResultRowProps): ReactNode {
+  const { lemma, matchedForms } = result;
+  const summaries = summarizeMatches(lemma, matchedForms);
+  const hiddenCount = summaries.length - MAX_SUMMARY_COUNT;
+  const lines = summaries.slice(0, MAX_SUMMARY_COUNT).map(({ text, parse }, index) => (
+    <ThemedText key={index} variant="caption" color="textSecondary" style={styles.line}>
+      <GreekText variant="caption">
+        <HighlightedText text={text} query={query} />
+      </GreekText>
+      {` · ${parse}`}
+      {hiddenCount > 0 && index === MAX_SUMMARY_COUNT - 1 && ` (+${hiddenCount}\u00A0more)`}
+    </ThemedText>
+  ));
+  return (
+    <LemmaRow
+      lemma={lemma}
+      query={lines.length > 0 ? undefined : query}
+      markedFormIds={matchedForms.map((form) => form.id)}
+      details={lines.length > 0 ? lines : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ line: { lineHeight: GREEK_STYLES.caption.lineHeight } });

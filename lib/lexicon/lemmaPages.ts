@@ -1,0 +1,27 @@
+import type { Language } from '@/lib/grammar/categories';
+import type { SqlReader } from '@/services/database';
+
+import { LEMMA_COLUMNS, type Lemma } from './lemmas';
+
+export const LEMMA_PAGE_SIZE = 100;
+
+export async function countLemmas(reader: SqlReader, language: Language): Promise<number> {
+  const [row] = await reader.queryRows<{ lemmaCount: number }>(
+    'SELECT count(*) AS lemmaCount FROM lemmas WHERE language = ?',
+    [language],
+  );
+  return row?.lemmaCount ?? 0;
+}
+
+/** Returns one page of a language's lemmas in rank order. `pageIndex` starts at 0. */
+export function readLemmaPage(
+  reader: SqlReader,
+  language: Language,
+  pageIndex: number,
+): Promise<Lemma[]> {
+  return reader.queryRows<Lemma>(
+    `SELECT ${LEMMA_COLUMNS} FROM lemmas WHERE language = ?
+     ORDER BY frequency_rank LIMIT ? OFFSET ?`,
+    [language, LEMMA_PAGE_SIZE, pageIndex * LEMMA_PAGE_SIZE],
+  );
+}

@@ -9,6 +9,7 @@ import { browserSpeech, createBrowserAudioPlayer } from './browser/audio';
 import { BrowserTimePicker } from './browser/BrowserTimePicker';
 import { browserBundledContent } from './browser/bundledContent';
 import { openPersistentConnection } from './browser/persistentConnection';
+import { createFakeSyncServices, FakeICloudClient } from './fakes/fakeICloudClient';
 import { FakeReminderScheduler } from './fakes/fakeReminderScheduler';
 import { createMemoryFileStorage } from './fakes/memoryFileStorage';
 import { injectFailures } from './injectFailures';
@@ -23,6 +24,9 @@ export async function createDevServices(scenario: Scenario): Promise<Services> {
   const audioFiles = createMemoryFileStorage(sqlJs);
   const reminders = new FakeReminderScheduler();
   reminders.promptAnswer = scenario.notifications ?? 'granted';
+  // Pushing a seeded history would occupy the page for seconds, so it takes an explicit `sync=on`.
+  const iCloudClient = new FakeICloudClient(scenario.sync ?? (scenario.history ? 'off' : 'on'));
+  if (scenario.iCloudData === 'deleted') iCloudClient.account.deleteZone('userDeletedZone');
 
   const services: Services = {
     connection: isStored
@@ -34,6 +38,7 @@ export async function createDevServices(scenario: Scenario): Promise<Services> {
     audioPlayer: createBrowserAudioPlayer(audioFiles),
     speech: browserSpeech,
     reminders,
+    ...createFakeSyncServices(iCloudClient),
     TimePicker: BrowserTimePicker,
     getNow: () => addHours(new Date(), scenario.clockOffsetHours ?? 0),
     createUuid: () => crypto.randomUUID(),

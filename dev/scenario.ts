@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { LANGUAGES } from '@/lib/grammar/categories';
 import { STRICTNESS_LEVELS, STUDY_MODES } from '@/lib/settings/settings';
 
+import { FAKE_SYNC_MODES } from './fakes/fakeICloudClient';
+
 /** The URL parameters of the preview. docs/development.md describes each. */
 const scenarioSchema = z
   .object({
@@ -16,6 +18,8 @@ const scenarioSchema = z
     install: z.enum(['stalled', 'failed', 'rebuildFailed']),
     storage: z.enum(['full', 'unreadable']),
     notifications: z.enum(['denied']),
+    sync: z.enum(FAKE_SYNC_MODES),
+    iCloudData: z.enum(['deleted']),
     clockOffsetHours: z.coerce.number(),
     frame: z.enum(['none']),
   })

@@ -3,7 +3,9 @@ import type { ComponentType } from 'react';
 import type { AudioPlayer, SpeechSynthesizer } from './audio';
 import type { SqlConnection } from './database';
 import type { BundledContent, FileStorage } from './files';
+import type { NetworkMonitor } from './network';
 import type { ReminderScheduler, TimePickerProps } from './reminders';
+import type { SyncStore } from './sync';
 
 export interface DestructivePrompt {
   title: string;
@@ -22,6 +24,10 @@ export interface Services {
   audioPlayer: AudioPlayer;
   speech: SpeechSynthesizer;
   reminders: ReminderScheduler;
+  syncStore: SyncStore;
+  network: NetworkMonitor;
+  /** Differs between any two releases. */
+  appVersion: string;
   TimePicker: ComponentType<TimePickerProps>;
   getNow: () => Date;
   createUuid: () => string;

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { Database } from '@/lib/database/database';
+import { SyncScheduler } from '@/lib/sync/syncScheduler';
 import type { Services } from '@/services/services';
 
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -14,6 +15,7 @@ export interface AppRuntime {
   database: Database;
   queryClient: QueryClient;
   settingsStore: SettingsStore;
+  syncScheduler: SyncScheduler;
 }
 
 export function createAppRuntime(services: Services): AppRuntime {
@@ -26,12 +28,11 @@ export function createAppRuntime(services: Services): AppRuntime {
   });
   database.subscribeToCommits(() => invalidateUserQueries(queryClient));
 
-  return {
-    services,
-    database,
-    queryClient,
-    settingsStore: createSettingsStore(database, services.getNow),
-  };
+  const settingsStore = createSettingsStore(database, services.getNow);
+  const onSettingsPulled = settingsStore.getState().loadSettings;
+  const syncScheduler = new SyncScheduler({ database, services, onSettingsPulled });
+
+  return { services, database, queryClient, settingsStore, syncScheduler };
 }
 
 /** The visible screen reads its data again at once, and the others when they are next shown. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import initSqlJs from 'sql.js';
 
 import { createSqlJsConnection } from '@/content/sqlJsConnection';
+import { createFakeSyncServices, FakeICloudClient } from '@/dev/fakes/fakeICloudClient';
 import { FakeReminderScheduler } from '@/dev/fakes/fakeReminderScheduler';
 import { createMemoryFileStorage } from '@/dev/fakes/memoryFileStorage';
 
@@ -22,6 +23,7 @@ export async function createTestServices() {
       speakGreek: jest.fn(async () => undefined),
     },
     reminders: new FakeReminderScheduler(),
+    ...createFakeSyncServices(new FakeICloudClient('off')),
     TimePicker: 'TimePicker',
     getNow: () => new Date(),
     createUuid: () => randomUUID(),

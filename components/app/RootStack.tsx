@@ -5,11 +5,13 @@ import { useColors } from '@/contexts/ThemeContext';
 
 import { wrapInErrorBoundary } from './CrashScreen';
 import { SettingSaveError } from './SettingSaveError';
+import { useAutomaticSync } from './useAutomaticSync';
 import { useClockRefresh } from './useClockRefresh';
 import { useDailyReminder } from './useDailyReminder';
 
 export function RootStack(): ReactNode {
   const colors = useColors();
+  useAutomaticSync();
   useClockRefresh();
   useDailyReminder();
 

@@ -9,6 +9,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 
 import { AnsweringGroup } from './AnsweringGroup';
 import { ScheduleGroup } from './ScheduleGroup';
+import { SyncGroup } from './SyncGroup';
 
 export function SettingsScreen(): ReactNode {
   const router = useRouter();
@@ -17,8 +18,10 @@ export function SettingsScreen(): ReactNode {
       <ScrollColumn>
         <AnsweringGroup />
         <ScheduleGroup />
+        <SyncGroup />
         <RowGroup>
           <Row icon={Info} title="About and sources" onPress={() => router.navigate('/about')} />
+          <Row title="Reset progress" titleColor="red" onPress={() => router.navigate('/reset')} />
         </RowGroup>
       </ScrollColumn>
     </TabScreen>

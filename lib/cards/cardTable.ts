@@ -1,6 +1,7 @@
 import type { Transaction } from '@/lib/database/database';
 import { parseFormId } from '@/lib/grammar/slotCodes';
 import { createNewCard, type Card } from '@/lib/scheduling/card';
+import { EMPTY_LOG_CHECKSUM } from '@/lib/sync/logChecksum';
 import { enqueueRecord } from '@/lib/sync/outbox';
 import { getNextUpdatedAt } from '@/lib/sync/timestamps';
 import type { SqlReader } from '@/services/database';
@@ -29,14 +30,27 @@ export async function readCard(reader: SqlReader, formId: string): Promise<Card>
   return card ?? createNewCard(formId);
 }
 
+/** Returns the checksum of the review logs that the stored card of `formId` reflects. */
+export async function readLogChecksum(reader: SqlReader, formId: string): Promise<number> {
+  const [row] = await reader.queryRows<{ log_checksum: number }>(
+    'SELECT log_checksum FROM cards WHERE form_id = ?',
+    [formId],
+  );
+  return row?.log_checksum ?? EMPTY_LOG_CHECKSUM;
+}
+
 /** Stores `card` unchanged, without queueing it for sync. */
-export async function writeCard(transaction: Transaction, card: Card): Promise<void> {
+export async function writeCard(
+  transaction: Transaction,
+  card: Card,
+  logChecksum = EMPTY_LOG_CHECKSUM,
+): Promise<void> {
   const { language, lemmaId, slotCode } = parseFormId(card.formId);
   await transaction.runStatement(
     `REPLACE INTO cards (
        form_id, state, due, stability, difficulty, reps, lapses, learning_steps, last_review,
-       updated_at, language, lemma_id, slot_code
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       updated_at, log_checksum, language, lemma_id, slot_code
+     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       card.formId,
       card.state,
@@ -48,6 +62,7 @@ export async function writeCard(transaction: Transaction, card: Card): Promise<v
       card.learningSteps,
       card.lastReview,
       card.updatedAt,
+      logChecksum,
       language,
       lemmaId,
       slotCode,
@@ -57,10 +72,15 @@ export async function writeCard(transaction: Transaction, card: Card): Promise<v
 }
 
 /** Stores `card` as a local write and queues it for sync. Returns the `updatedAt` that it received. */
-export async function saveCard(transaction: Transaction, card: Card, now: Date): Promise<number> {
+export async function saveCard(
+  transaction: Transaction,
+  card: Card,
+  logChecksum: number,
+  now: Date,
+): Promise<number> {
   const storedCard = await readCard(transaction, card.formId);
   const updatedAt = await getNextUpdatedAt(transaction, storedCard.updatedAt, now);
-  await writeCard(transaction, { ...card, updatedAt });
+  await writeCard(transaction, { ...card, updatedAt }, logChecksum);
   await enqueueRecord(transaction, 'card', card.formId);
   return updatedAt;
 }

@@ -27,12 +27,28 @@ export interface Tombstone {
   updatedAt: number;
 }
 
+/** Selects a row of `review_logs` as a `ReviewLog`. */
+export const REVIEW_LOG_COLUMNS = `
+  id, form_id AS formId, grade, mode, typed, reviewed_at AS reviewedAt, elapsed_days AS elapsedDays,
+  scheduled_days AS scheduledDays, previous_state AS previousState, updated_at AS updatedAt`;
+
+/** Returns the surviving logs of a card, oldest first, in the same order on every device. */
+export function readReviewLogs(reader: SqlReader, formId: string): Promise<ReviewLog[]> {
+  return reader.queryRows<ReviewLog>(
+    `SELECT ${REVIEW_LOG_COLUMNS} FROM review_logs
+     WHERE form_id = ? ORDER BY reviewed_at, updated_at, id`,
+    [formId],
+  );
+}
+
+/** Stores `log` unless it has a tombstone, without queueing it for sync. */
 export function writeReviewLog(transaction: Transaction, log: ReviewLog): Promise<void> {
   return transaction.runStatement(
-    `INSERT INTO review_logs (
+    `REPLACE INTO review_logs (
        id, form_id, language, grade, mode, typed, reviewed_at, elapsed_days, scheduled_days,
        previous_state, updated_at
-     ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+     ) SELECT ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?
+     WHERE NOT EXISTS (SELECT 1 FROM review_log_tombstones WHERE log_id = ?)`,
     [
       log.id,
       log.formId,
@@ -45,6 +61,7 @@ export function writeReviewLog(transaction: Transaction, log: ReviewLog): Promis
       log.scheduledDays,
       log.previousState,
       log.updatedAt,
+      log.id,
     ],
   );
 }
@@ -59,6 +76,11 @@ export async function writeTombstone(
     [tombstone.logId, tombstone.formId, tombstone.updatedAt],
   );
   await transaction.runStatement('DELETE FROM review_logs WHERE id = ?', [tombstone.logId]);
+}
+
+export async function isSurvivingLog(reader: SqlReader, logId: string): Promise<boolean> {
+  const rows = await reader.queryRows('SELECT 1 FROM review_logs WHERE id = ?', [logId]);
+  return rows.length > 0;
 }
 
 export async function hasReviewLogs(reader: SqlReader): Promise<boolean> {

@@ -1,10 +1,12 @@
 import type { Database } from '@/lib/database/database';
 import type { Card, Grade } from '@/lib/scheduling/card';
 import { gradeCard, type SchedulingOptions } from '@/lib/scheduling/scheduler';
+import { addLogToChecksum } from '@/lib/sync/logChecksum';
 import { enqueueRecord } from '@/lib/sync/outbox';
+import { markCardsUnverified, replayCard } from '@/lib/sync/replay';
 
-import { readCard, saveCard } from './cardTable';
-import { writeReviewLog, writeTombstone } from './reviewLogTable';
+import { readCard, readLogChecksum, saveCard } from './cardTable';
+import { isSurvivingLog, writeReviewLog, writeTombstone } from './reviewLogTable';
 
 export interface Review {
   logId: string;
@@ -18,6 +20,7 @@ export interface Review {
 export interface SavedReview {
   logId: string;
   previousCard: Card;
+  previousLogChecksum: number;
 }
 
 /** Writes the graded card, its review log and their outbox entries in one transaction. */
@@ -30,7 +33,9 @@ export function saveReview(
     // A sync may have changed the card since it was displayed, so it is read again here.
     const previousCard = await readCard(transaction, formId);
     const { card, elapsedDays, scheduledDays } = gradeCard(previousCard, grade, options);
-    const updatedAt = await saveCard(transaction, card, options.now);
+    const previousLogChecksum = await readLogChecksum(transaction, formId);
+    const logChecksum = addLogToChecksum(previousLogChecksum, logId);
+    const updatedAt = await saveCard(transaction, card, logChecksum, options.now);
     await writeReviewLog(transaction, {
       id: logId,
       formId,
@@ -44,19 +49,31 @@ export function saveReview(
       updatedAt,
     });
     await enqueueRecord(transaction, 'reviewLog', logId);
-    return { logId, previousCard };
+    await markCardsUnverified(transaction, [card]);
+    return { logId, previousCard, previousLogChecksum };
   });
 }
 
-/** Restores the card's previous state with a new `updatedAt`, and replaces the log with a tombstone. */
+/**
+ * Restores the card's previous state with a new `updatedAt`, and replaces the log with a tombstone.
+ * Does nothing if a reset from another device has already deleted the review.
+ */
 export function undoReview(
   database: Database,
-  { logId, previousCard }: SavedReview,
+  { logId, previousCard, previousLogChecksum }: SavedReview,
   now: Date,
 ): Promise<void> {
   return database.runInTransaction(async (transaction) => {
-    const updatedAt = await saveCard(transaction, previousCard, now);
-    await writeTombstone(transaction, { logId, formId: previousCard.formId, updatedAt });
+    if (!(await isSurvivingLog(transaction, logId))) return;
+    const { formId } = previousCard;
+    const hasSyncChangedLogs =
+      (await readLogChecksum(transaction, formId)) !== addLogToChecksum(previousLogChecksum, logId);
+
+    const updatedAt = await saveCard(transaction, previousCard, previousLogChecksum, now);
+    await writeTombstone(transaction, { logId, formId, updatedAt });
     await enqueueRecord(transaction, 'tombstone', logId);
+    await markCardsUnverified(transaction, [previousCard]);
+    // previousCard lacks any review that was pulled after the grade.
+    if (hasSyncChangedLogs) await replayCard(transaction, formId, now);
   });
 }

@@ -15,6 +15,8 @@ export const MIGRATIONS: readonly string[] = [
     learning_steps INTEGER NOT NULL,
     last_review INTEGER,
     updated_at INTEGER NOT NULL,
+    -- Identifies the review logs that this state reflects.
+    log_checksum INTEGER NOT NULL DEFAULT 0,
 
     -- Parsed from form_id.
     language TEXT NOT NULL,
@@ -83,6 +85,9 @@ export const MIGRATIONS: readonly string[] = [
     record_key TEXT NOT NULL,
     UNIQUE (record_type, record_key)
   );
+
+  -- Cards to compare with their review logs after the next completed pull.
+  CREATE TABLE unverified_cards (form_id TEXT PRIMARY KEY) WITHOUT ROWID;
 
   -- Values that belong to this device, such as the name of the installed content file.
   CREATE TABLE device_state (

@@ -6,6 +6,11 @@ import type { SqlReader } from '@/services/database';
 
 import { createDefaultDeckFilter, deckFilterSchema, type DeckFilter } from './deckFilter';
 
+/** Returns the key under which `filter` is synced, such as `ancient.verb`. */
+export function getDeckFilterKey(filter: DeckFilter): string {
+  return `${filter.language}.${filter.deck}`;
+}
+
 /** Returns the saved filter of a deck, or the default if it was never saved. */
 export async function readDeckFilter(
   reader: SqlReader,
@@ -45,6 +50,6 @@ export function saveDeckFilter(database: Database, filter: DeckFilter, now: Date
     );
     const updatedAt = await getNextUpdatedAt(transaction, previous?.updated_at, now);
     await writeDeckFilter(transaction, deckFilterSchema.parse(filter), updatedAt);
-    await enqueueRecord(transaction, 'deckFilter', `${filter.language}.${filter.deck}`);
+    await enqueueRecord(transaction, 'deckFilter', getDeckFilterKey(filter));
   });
 }

@@ -1,11 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
+import appConfig from '@/app.json';
+import { iCloudClient } from '@/modules/icloud-sync';
+
+import { createICloudSyncStore } from '../icloud/iCloudSyncStore';
 import type { Services } from '../services';
 import { confirmDestructiveAction } from './alerts';
 import { createCacheAudioPlayer } from './audioPlayer';
 import { bundledContent } from './bundledContent';
 import { createCacheStorage } from './cacheStorage';
+import { network } from './network';
 import { createReminderScheduler } from './reminders';
 import { speech } from './speech';
 import { createSqliteConnection } from './sqliteConnection';
@@ -24,6 +29,9 @@ export function createIosServices(): Services {
     audioPlayer: createCacheAudioPlayer(AUDIO_DIRECTORY_NAME),
     speech,
     reminders: createReminderScheduler(),
+    syncStore: createICloudSyncStore(iCloudClient),
+    network,
+    appVersion: `${appConfig.expo.version} (${appConfig.expo.ios.buildNumber})`,
     TimePicker,
     getNow: () => new Date(),
     createUuid: randomUUID,

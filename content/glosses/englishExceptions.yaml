@@ -13,6 +13,7 @@ verbs:
   bet: [bets, bet, bet, betting]
   bid: [bids, bade, bidden, bidding]
   bivouac: [bivouacs, bivouacked, bivouacked, bivouacking]
+  breastfeed: [breastfeeds, breastfed, breastfed, breastfeeding]
   foreknow: [foreknows, foreknew, foreknown, foreknowing]
   forgo: [forgoes, forwent, forgone, forgoing]
   forswear: [forswears, forswore, forsworn, forswearing]
@@ -104,6 +105,7 @@ verbParaphrases:
   be able: be able to
   can: be able to
   must: have to
+  open and close: keep opening and closing
   ought: be obliged to
 
 # Verbs without a progressive, for the senses in otherGlosses, which have no usage flags.
@@ -112,8 +114,10 @@ stativeVerbs:
     believe,
     belong,
     consist,
+    depend,
     deserve,
     exist,
+    fear,
     know,
     lack,
     need,
@@ -129,9 +133,41 @@ stativeVerbs:
 
 # singular: plural
 plurals:
+  abdomen: abdomens
+  acropolis: acropolises
+  aegis: aegises
+  agenda: agendas
+  aid: aids
+  archdiocese: archdioceses
+  café: cafés
+  canvas: canvases
+  cargo: cargoes
+  cliché: clichés
+  diocese: dioceses
+  epoch: epochs
+  eunuch: eunuchs
+  fiancé: fiancés
   gulf: gulfs
+  hipparch: hipparchs
+  metropolis: metropolises
+  monarch: monarchs
   mosquito: mosquitoes
+  oligarch: oligarchs
+  omen: omens
+  pancreas: pancreases
+  papyrus: papyri
+  patriarch: patriarchs
+  penis: penises
+  plethron: plethra
+  polemarch: polemarchs
+  rain: rains
+  rhinoceros: rhinoceroses
+  specimen: specimens
+  staff: staffs
   stigma: stigmas
+  stomach: stomachs
+  thyrsus: thyrsi
+  trierarch: trierarchs
   veto: vetoes
   virus: viruses
   waltz: waltzes
@@ -150,8 +186,10 @@ suffixedAdjectives:
   [
     angry,
     bald,
+    bare,
     big,
     black,
+    blind,
     blond,
     bloody,
     blue,
@@ -175,10 +213,12 @@ suffixedAdjectives:
     cool,
     crazy,
     cruel,
+    curly,
     cute,
     damp,
     dark,
     deadly,
+    deaf,
     dear,
     deep,
     dense,
@@ -187,12 +227,14 @@ suffixedAdjectives:
     dry,
     dull,
     early,
+    earthy,
     easy,
     empty,
     faint,
     fair,
     fast,
     fat,
+    feeble,
     few,
     fierce,
     filthy,
@@ -200,12 +242,14 @@ suffixedAdjectives:
     firm,
     fit,
     flat,
+    fleshy,
     foul,
     free,
     fresh,
     friendly,
     full,
     funny,
+    fussy,
     gentle,
     glad,
     gloomy,
@@ -220,6 +264,7 @@ suffixedAdjectives:
     hard,
     harsh,
     hasty,
+    haughty,
     healthy,
     heavy,
     high,
@@ -227,6 +272,7 @@ suffixedAdjectives:
     hot,
     humble,
     hungry,
+    idle,
     juicy,
     keen,
     kind,
@@ -236,6 +282,7 @@ suffixedAdjectives:
     lean,
     light,
     lively,
+    lonely,
     long,
     loose,
     loud,
@@ -261,7 +308,9 @@ suffixedAdjectives:
     noisy,
     old,
     pale,
+    petty,
     plain,
+    plump,
     poor,
     pretty,
     proud,
@@ -269,6 +318,7 @@ suffixedAdjectives:
     quick,
     quiet,
     rare,
+    rash,
     red,
     rich,
     ripe,
@@ -280,22 +330,28 @@ suffixedAdjectives:
     salty,
     scarce,
     sexy,
+    shaggy,
     shallow,
     sharp,
     shiny,
     short,
+    showy,
     shrewd,
+    shrill,
     shy,
     sick,
     silly,
     simple,
+    slack,
     slim,
     slow,
     small,
     smart,
     smooth,
     soft,
+    sparse,
     steep,
+    sticky,
     stiff,
     stout,
     straight,
@@ -317,7 +373,9 @@ suffixedAdjectives:
     tiny,
     tough,
     'true',
+    trusty,
     ugly,
+    vain,
     warm,
     weak,
     wealthy,
@@ -326,6 +384,7 @@ suffixedAdjectives:
     white,
     wide,
     wild,
+    wily,
     wise,
     witty,
     worthy,
@@ -440,11 +499,13 @@ pronounNumbers:
   every: [every one, all]
   few: [little, few]
   he: [he, they]
+  he himself: [he himself, they themselves]
   herself: [herself, themselves]
   himself: [himself, themselves]
   how many: [how much, how many]
   how much: [how much, how many]
   it: [it, they]
+  it itself: [it itself, they themselves]
   itself: [itself, themselves]
   many: [much, many]
   much: [much, many]
@@ -452,13 +513,16 @@ pronounNumbers:
   no one: [no one, none]
   self: [self, selves]
   she: [she, they]
+  she herself: [she herself, they themselves]
   so much: [so much, so many]
   someone: [someone, some]
   something: [something, some things]
   such: [such a one, such ones]
   such as this: [such as this, such as these]
   that: [that, those]
+  the very one who: [the very one who, the very ones who]
   this: [this, these]
+  this here: [this here, these here]
   thousand: [a thousand, a thousand]
   very much: [very much, very many]
   yourself: [yourself, yourselves]

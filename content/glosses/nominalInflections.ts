@@ -38,11 +38,25 @@ export function deriveNounInflections(singular: string, flags: UsageFlag[]): Nou
   return { kind: 'noun', singular, plural };
 }
 
-export function deriveDegrees(positive: string): DegreeForms {
-  const exception = ENGLISH_EXCEPTIONS.degrees.get(positive);
-  if (exception) return { comparative: exception[0], superlative: exception[1] };
-  if (!ENGLISH_EXCEPTIONS.suffixedAdjectives.has(positive)) return {};
-  return { comparative: appendSuffix(positive, 'er'), superlative: appendSuffix(positive, 'est') };
+/** Indexes the degrees by every degree, since a gloss may be a comparative already: κρείττων. */
+function indexDegrees(): Map<string, DegreeForms> {
+  const degreesByPositive = new Map(ENGLISH_EXCEPTIONS.degrees);
+  for (const positive of ENGLISH_EXCEPTIONS.suffixedAdjectives) {
+    degreesByPositive.set(positive, [appendSuffix(positive, 'er'), appendSuffix(positive, 'est')]);
+  }
+  return new Map(
+    [...degreesByPositive].flatMap(([positive, [comparative, superlative]]) =>
+      [positive, comparative, superlative].map((word) => [word, { comparative, superlative }]),
+    ),
+  );
+}
+
+const DEGREES_BY_ADJECTIVE = indexDegrees();
+
+export function deriveDegrees(adjective: string): DegreeForms {
+  const positive = adjective.replace(/^(more|most|very) /, '');
+  const periphrasticDegrees = { comparative: `more ${positive}`, superlative: `most ${positive}` };
+  return DEGREES_BY_ADJECTIVE.get(positive) ?? (positive === adjective ? {} : periphrasticDegrees);
 }
 
 export function deriveAdjectiveInflections(

@@ -18,8 +18,11 @@ const GENDER_SERIES: Record<Gender, string>[] = [
   { m: 'nobody', f: 'nobody', n: 'nothing' },
 ];
 
-/** The interrogative has another neuter than the relative, and only its whole gloss shows which it is. */
-const INTERROGATIVE = { gloss: 'who, what', series: { m: 'who', f: 'who', n: 'what' } };
+/** The pronouns that only their whole gloss identifies: interrogative τίς and intensive αὐτός. */
+const GENDER_SERIES_BY_GLOSS: Record<string, Record<Gender, string>> = {
+  'who, what': { m: 'who', f: 'who', n: 'what' },
+  'self, same': { m: 'he himself', f: 'she herself', n: 'it itself' },
+};
 
 const CASE_FORMS: PronounForms[] = [
   { subject: 'I', object: 'me', possessive: 'my' },
@@ -29,6 +32,10 @@ const CASE_FORMS: PronounForms[] = [
   { subject: 'it', object: 'it', possessive: 'its' },
   { subject: 'we', object: 'us', possessive: 'our' },
   { subject: 'they', object: 'them', possessive: 'their' },
+  { subject: 'he himself', object: 'him' },
+  { subject: 'she herself', object: 'her' },
+  { subject: 'it itself', object: 'it' },
+  { subject: 'they themselves', object: 'them' },
   { subject: 'who', object: 'whom' },
   { subject: 'whoever', object: 'whomever' },
 ];
@@ -49,10 +56,7 @@ function inflectPronoun(word: string, number: GrammaticalNumber): PronounForms {
 
 export function derivePronounInflections(gloss: string): PronounInflections {
   const sense = getFirstSense(gloss);
-  const series =
-    gloss === INTERROGATIVE.gloss
-      ? INTERROGATIVE.series
-      : GENDER_SERIES.find(({ m }) => m === sense);
+  const series = GENDER_SERIES_BY_GLOSS[gloss] ?? GENDER_SERIES.find(({ m }) => m === sense);
   const inflectGenders = (number: GrammaticalNumber): Record<Gender, PronounForms> => ({
     m: inflectPronoun(sense, number),
     f: inflectPronoun(series?.f ?? sense, number),

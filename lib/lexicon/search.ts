@@ -28,7 +28,7 @@ export interface SearchResult {
   isExact: boolean;
   /**
    * For an exact match, every form that equals the query, in new-card order. For a prefix match,
-   * the first form that begins with the query, unless the headword does.
+   * one form that begins with the query, unless the headword does.
    */
   matchedForms: MatchedForm[];
 }

@@ -33,16 +33,28 @@ const STEM_MATCHES = `
 /** Selects at most `$limit` lemmas with a term that begins with `$key` or a form that begins with `$word`. */
 export const SELECT_MATCHING_LEMMAS = `
   WITH RECURSIVE ${SPLITS}, ${ENDING_MATCHES}, ${STEM_MATCHES},
+  term_matches AS (
+    SELECT lemma_key, term = $key AS is_exact FROM search_terms
+    WHERE language = $language AND term >= $key AND term < $key || ${MAX_CHARACTER}
+  ),
+  -- If the terms alone fill the result, no prefix match can rank after the last of them. For a
+  -- one-letter query this keeps thousands of stems out of the sort.
+  cutoff (max_lemma_key) AS (
+    SELECT coalesce(
+      (SELECT DISTINCT lemma_key FROM term_matches ORDER BY lemma_key LIMIT 1 OFFSET $limit),
+      (SELECT max(lemma_key) FROM lemmas)
+    )
+  ),
   ranked_matches AS (
     SELECT lemma_key, max(is_exact) AS is_exact
     FROM (
-      SELECT lemma_key, term = $key AS is_exact FROM search_terms
-      WHERE language = $language AND term >= $key AND term < $key || ${MAX_CHARACTER}
+      SELECT lemma_key, is_exact FROM term_matches
       UNION ALL
       SELECT lemma_key, is_exact FROM ending_matches
       UNION ALL
       SELECT lemma_key, FALSE FROM stem_matches
     )
+    WHERE is_exact OR lemma_key <= (SELECT max_lemma_key FROM cutoff)
     GROUP BY lemma_key
     ORDER BY is_exact DESC, lemma_key
     LIMIT $limit
@@ -53,26 +65,25 @@ export const SELECT_MATCHING_LEMMAS = `
 
 /**
  * Selects every form that equals `$word`, and for each lemma in the JSON array `$prefixLemmaKeys`
- * the first form in study order that begins with `$word`.
+ * one form that begins with `$word`.
  */
 export const SELECT_MATCHING_FORMS = `
   WITH RECURSIVE ${SPLITS}, ${ENDING_MATCHES}, ${STEM_MATCHES},
+  prefix_lemmas AS (SELECT value FROM json_each($prefixLemmaKeys)),
   prefix_matches AS (
-    SELECT lemma_key, slot_key FROM ending_matches
+    SELECT lemma_key, slot_key FROM ending_matches WHERE lemma_key IN prefix_lemmas
     UNION ALL
     SELECT lemma_key, slot_key FROM stem_matches CROSS JOIN search_endings USING (ending_set_key)
+    WHERE lemma_key IN prefix_lemmas
   ),
   matching_forms AS (
-    SELECT lemma_key, slot_key, text, alternatives, study_order
-    FROM ending_matches CROSS JOIN forms USING (lemma_key, slot_key)
-    WHERE is_exact
+    SELECT lemma_key, slot_key FROM ending_matches WHERE is_exact
     UNION ALL
-    -- With min(), SQLite takes the other columns from the row that has the minimum.
-    SELECT lemma_key, slot_key, text, alternatives, min(study_order)
-    FROM prefix_matches CROSS JOIN forms USING (lemma_key, slot_key)
-    WHERE lemma_key IN (SELECT value FROM json_each($prefixLemmaKeys))
-    GROUP BY lemma_key
+    -- Slots are numbered as they first occur in study order, so a low key is a familiar cell.
+    SELECT lemma_key, min(slot_key) FROM prefix_matches GROUP BY lemma_key
   )
   SELECT lemma_key AS lemmaKey, text, alternatives, code, ${FEATURE_COLUMNS}
-  FROM matching_forms CROSS JOIN slots USING (slot_key)
+  FROM matching_forms
+  CROSS JOIN forms USING (lemma_key, slot_key)
+  CROSS JOIN slots USING (slot_key)
   ORDER BY lemma_key, study_order`;

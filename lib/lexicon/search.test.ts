@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { createTestContent, createTestEntry } from '@/content/build/testLexicon';
 import { createSqlJsConnection } from '@/content/sqlJsConnection';
 
@@ -101,6 +103,28 @@ describe('searchLexicon', () => {
     const [result] = await searchLexicon(reader, language, query);
 
     expect(result.matchedForms.map((form) => form.text)).toEqual(expected);
+  });
+
+  it('finds a form by each of its prefixes, wherever its ending starts', async () => {
+    const letters = (minLength) =>
+      fc.string({ unit: fc.constantFrom(...'αβγ'), minLength, maxLength: 5 });
+    const property = fc.asyncProperty(
+      letters(0),
+      letters(1),
+      fc.integer({ min: 1, max: 10 }),
+      async (stem, ending, prefixLength) => {
+        const entry = createTestEntry({ id: 'grc-luo', headword: 'λύω', gloss: 'loosen' }, [
+          [`${stem}-${ending}`, { tense: 'aorist' }],
+        ]);
+        const connection = createSqlJsConnection(await createTestContent([entry]));
+
+        expect(
+          await searchLexicon(connection, 'ancient', (stem + ending).slice(0, prefixLength)),
+        ).toHaveLength(1);
+      },
+    );
+
+    await fc.assert(property, { seed: 1, numRuns: 25 });
   });
 
   it('puts an exact match before a more frequent prefix match', async () => {

@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import type { Database } from 'sql.js';
 import { z } from 'zod';
@@ -14,6 +16,9 @@ export const RELEASE_RECORD_SCHEMA = z.strictObject({
 /** What the release guard compares between two builds of the content. */
 export type ReleaseRecord = z.infer<typeof RELEASE_RECORD_SCHEMA>;
 
+/** The checksums of the dictionary files stand in for the definitions. */
+const PINNED_FILES_PATH = join(__dirname, '../../sources/pinnedFiles.tsv');
+
 /** Definitions and audio keys are left out, because they depend on the sources and the build mode. */
 const HASHED_QUERIES = [
   'SELECT * FROM lemmas',
@@ -28,7 +33,7 @@ const HASHED_QUERIES = [
 ];
 
 function hashContent(database: Database): string {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(readFileSync(PINNED_FILES_PATH));
   for (const query of HASHED_QUERIES) {
     const statement = database.prepare(query);
     hash.update(statement.getColumnNames().join());

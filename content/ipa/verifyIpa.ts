@@ -27,7 +27,7 @@ const MODERN_EQUIVALENTS: Record<string, string> = {
  * to its vowel, and leaves a monosyllable unmarked.
  */
 function normalizeModernNotation(ipa: string): string {
-  const symbols = [...ipa.normalize('NFD').replace(/[\p{M} .()ˌ]/gu, '')];
+  const symbols = [...ipa.normalize('NFD').replace(/[\p{M} .()ˌⁿ]/gu, '')];
   const segments = symbols
     .map((symbol) => MODERN_EQUIVALENTS[symbol] ?? symbol)
     .join('')
@@ -70,6 +70,11 @@ const COMPARISONS: Record<Language, Comparison[]> = {
   ],
 };
 
+/** The Modern reference writes ði̯a for a word that is said both as [ði.a] and as [ðʝa]. */
+function expandOptionalGlide(ipa: string): string[] {
+  return [...new Set([ipa, ipa.replace('ði̯', 'ðʝ')])];
+}
+
 function readReference(language: Language): Map<string, string[]> {
   const rows = parse(readMirrorFile(REFERENCE_PATHS[language]), {
     delimiter: '\t',
@@ -78,7 +83,10 @@ function readReference(language: Language): Map<string, string[]> {
   });
   const transcriptionsByWord = new Map<string, string[]>();
   for (const [word = '', ...transcriptions] of rows) {
-    transcriptionsByWord.set(word, [...(transcriptionsByWord.get(word) ?? []), ...transcriptions]);
+    transcriptionsByWord.set(word, [
+      ...(transcriptionsByWord.get(word) ?? []),
+      ...transcriptions.flatMap(expandOptionalGlide),
+    ]);
   }
   return transcriptionsByWord;
 }

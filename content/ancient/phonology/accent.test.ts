@@ -3,7 +3,6 @@ import {
   placePenultAccent,
   placePersistentAccent,
   placeRecessiveAccent,
-  placeUltimaAccent,
   removeAccent,
 } from './accent';
 
@@ -60,7 +59,7 @@ it.each([
   ['λιπ-ειν', 'λιπ-εῖν'],
   ['λαβ-ε', 'λαβ-έ'],
 ])('gives the circumflex to the ultima of %s only if it is long', (word, expected) => {
-  expect(placeUltimaAccent(word, 'circumflex')).toBe(expected);
+  expect(placePersistentAccent(word, 1, { ultimaAccent: 'circumflex' })).toBe(expected);
 });
 
 it.each([

@@ -7,7 +7,7 @@ import {
   hasFinalAiOrOi,
   replaceNucleus,
 } from './syllables';
-import type { AccentType, Nucleus } from './syllables';
+import type { AccentType } from './syllables';
 
 export interface Accent {
   /** Counted from the start of the word, from 0. */
@@ -102,9 +102,4 @@ export function placeRecessiveAccent(
 /** Accents the penult of an unaccented word: παιδεῦσαι, λελυκέναι. */
 export function placePenultAccent(word: string): string {
   return placePersistentAccent(word, countSyllables(word) - 2);
-}
-
-/** Accents the ultima of an unaccented word: λαβέ, λιπεῖν. A short ultima takes the acute. */
-export function placeUltimaAccent(word: string, ultimaAccent: AccentType): string {
-  return placePersistentAccent(word, countSyllables(word) - 1, { ultimaAccent });
 }

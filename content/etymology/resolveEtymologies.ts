@@ -11,7 +11,7 @@ import type { LexiconEntry } from '../types';
 import { DEFAULT_LANGUAGE_CODES, LANGUAGE_NAMES, LEXICON_LANGUAGES } from './languages';
 import { parseEtymology, type ParsedStep, type ParsedTerm } from './parseEtymology';
 
-/** Lexicon entries by `language:spelling`. */
+/** Lexicon entries by `language:headword`. */
 type HeadwordIndex = Map<string, LexiconEntry[]>;
 
 /** The relations by which a word continues an earlier word, as opposed to imitating it. */
@@ -27,10 +27,8 @@ const DESCENT_RELATIONS: EtymologyRelation[] = [
 function createHeadwordIndex(entries: LexiconEntry[]): HeadwordIndex {
   const index: HeadwordIndex = new Map();
   for (const entry of entries) {
-    for (const spelling of new Set([entry.headword, ...entry.alternativeHeadwords])) {
-      const key = `${entry.language}:${spelling}`;
-      index.set(key, [...(index.get(key) ?? []), entry]);
-    }
+    const key = `${entry.language}:${entry.headword}`;
+    index.set(key, [...(index.get(key) ?? []), entry]);
   }
   return index;
 }

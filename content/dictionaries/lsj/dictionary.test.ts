@@ -157,10 +157,13 @@ describe('the choice of entry', () => {
   );
 
   it('gives a middle headword only the middle senses of the active entry', () => {
-    expect(findOutline([VERB_ENTRY], { headword: 'βλέμομαι', gloss: 'squat' })).toEqual([
-      '1 (middle) crouch',
-      '2 hide',
-    ]);
+    expect(
+      findOutline([VERB_ENTRY], {
+        headword: 'βλέμομαι',
+        alternativeHeadwords: ['βλέμω'],
+        gloss: 'squat',
+      }),
+    ).toEqual(['1 (middle) crouch', '2 hide']);
   });
 
   it('finds an adverb in the entry of its adjective', () => {

@@ -11,59 +11,90 @@ import { findCrossReferences } from './references';
 import { readSenses } from './senses';
 import { ADJECTIVE_RULES, createLooseKey, DIALECT_RULES, VERB_RULES } from './spellings';
 
-function findSenses(entryIndex: EntryIndex, lemma: LemmaQuery): Sense[] {
-  /** Returns a candidate for each of `rawEntries` and for each entry to which they refer. */
-  function readCandidates(
-    rawEntries: RawEntry[],
-    readEntry: (entry: LsjEntry) => Candidate,
-  ): Candidate[] {
-    return [...new Set(rawEntries)].flatMap((rawEntry) => {
+/** Returns a candidate for each entry to which `rawEntry` refers for its senses. */
+function readReferencedCandidates(
+  entryIndex: EntryIndex,
+  rawEntry: RawEntry,
+  entry: LsjEntry,
+  lemma: LemmaQuery,
+): Candidate[] {
+  return findCrossReferences(entryIndex, rawEntry, entry).map(({ target, isSynonym }) => ({
+    ...createNarrowestCandidate(
+      parseEntry(target.xml),
+      lemma,
+      isSynonym ? 'indirect' : 'tentative',
+    ),
+    // A synonym may have another gender, as δρεπάνη has for δρέπανον.
+    hasGrammarConflict: false,
+  }));
+}
+
+function listSpellings({ headword }: LemmaQuery): string[] {
+  return [headword, ...applySpellingRules([headword], DIALECT_RULES)];
+}
+
+function findOwnCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candidate[] {
+  return listSpellings(lemma)
+    .flatMap(entryIndex.findByHeadword)
+    .flatMap((rawEntry) => {
       const entry = parseEntry(rawEntry.xml);
-      const referencedCandidates = findCrossReferences(entryIndex, rawEntry, entry).map(
-        ({ target, isSynonym }) =>
-          createNarrowestCandidate(
-            parseEntry(target.xml),
-            lemma,
-            isSynonym ? 'indirect' : 'tentative',
-          ),
-      );
-      return [readEntry(entry), ...referencedCandidates];
+      return [
+        createCandidate(entry, lemma, 'direct'),
+        ...readReferencedCandidates(entryIndex, rawEntry, entry, lemma),
+      ];
     });
-  }
+}
 
-  const { headword, alternativeHeadwords, partOfSpeech, gloss } = lemma;
-  const headwords = [headword, ...alternativeHeadwords];
-  const spellings = [...headwords, ...applySpellingRules(headwords, DIALECT_RULES)];
-  const ownEntries = spellings.flatMap(entryIndex.findByHeadword);
-  const ownCandidates = readCandidates(ownEntries, (entry) =>
-    createCandidate(entry, lemma, 'direct'),
-  );
-  const ownSenses = selectCandidate(ownCandidates, gloss);
-  if (measureSenseOverlap(gloss, ownSenses) > 0) return ownSenses;
-
-  const verbEntries =
-    partOfSpeech === 'verb'
-      ? applySpellingRules(spellings, VERB_RULES).flatMap(entryIndex.findByHeadword)
-      : [];
-  const adjectiveEntries = applySpellingRules(
-    spellings.map(createLooseKey),
-    ADJECTIVE_RULES,
-  ).flatMap(entryIndex.findByLooseHeadword);
-  const similarEntries = [
-    ...spellings.flatMap(entryIndex.findByVariant),
-    ...spellings.flatMap(entryIndex.findByLooseHeadword),
+/** Looks for a verb under its other voice or another tense stem. */
+function findVerbCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candidate[] {
+  const headwords = [
+    ...applySpellingRules(listSpellings(lemma), VERB_RULES),
+    ...lemma.alternativeHeadwords,
   ];
+  return [...new Set(headwords)].flatMap(entryIndex.findByHeadword).flatMap((rawEntry) => {
+    const entry = parseEntry(rawEntry.xml);
+    return [
+      createNarrowestCandidate(entry, lemma, 'indirect'),
+      ...readReferencedCandidates(entryIndex, rawEntry, entry, lemma),
+    ];
+  });
+}
+
+/** Looks for an adverb or a noun within the entry of its adjective. */
+function findAdjectiveCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candidate[] {
+  return applySpellingRules(listSpellings(lemma).map(createLooseKey), ADJECTIVE_RULES)
+    .flatMap(entryIndex.findByLooseHeadword)
+    .map(({ xml }) => createSubentryCandidate(parseEntry(xml), lemma, 'tentative'));
+}
+
+/** Looks in the entries that list the lemma as a variant, or that differ from it in accent. */
+function findVariantCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candidate[] {
+  const spellings = listSpellings(lemma);
+  // The alternative headword of an adverb may be its adjective, whose senses are not the adverb's.
+  const alternativeHeadwords = lemma.partOfSpeech === 'other' ? [] : lemma.alternativeHeadwords;
+  const rawEntries = new Set([
+    ...spellings.flatMap(entryIndex.findByVariant),
+    ...[...spellings, ...alternativeHeadwords].flatMap(entryIndex.findByLooseHeadword),
+  ]);
+  return [...rawEntries]
+    .filter(({ headword }) => !spellings.includes(headword))
+    .map(({ xml }) => createNarrowestCandidate(parseEntry(xml), lemma, 'tentative'))
+    .filter(({ hasGrammarConflict }) => !hasGrammarConflict);
+}
+
+function findSenses(entryIndex: EntryIndex, lemma: LemmaQuery): Sense[] {
+  const ownCandidates = findOwnCandidates(entryIndex, lemma);
+  const ownSenses = selectCandidate(ownCandidates, lemma.gloss);
+  if (measureSenseOverlap(lemma.gloss, ownSenses) > 0) return ownSenses;
+
+  const findBaseCandidates =
+    lemma.partOfSpeech === 'verb' ? findVerbCandidates : findAdjectiveCandidates;
   const candidates = [
     ...ownCandidates,
-    ...readCandidates(verbEntries, (entry) => createNarrowestCandidate(entry, lemma, 'indirect')),
-    ...adjectiveEntries.map(({ xml }) =>
-      createSubentryCandidate(parseEntry(xml), lemma, 'tentative'),
-    ),
-    ...similarEntries
-      .filter((rawEntry) => !ownEntries.includes(rawEntry))
-      .map(({ xml }) => createNarrowestCandidate(parseEntry(xml), lemma, 'tentative')),
+    ...findBaseCandidates(entryIndex, lemma),
+    ...findVariantCandidates(entryIndex, lemma),
   ];
-  return selectCandidate(candidates, gloss);
+  return selectCandidate(candidates, lemma.gloss);
 }
 
 function getSenses(entryIndex: EntryIndex, reference: EntryReference, lemma: LemmaQuery): Sense[] {

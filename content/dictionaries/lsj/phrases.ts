@@ -18,7 +18,7 @@ const ELLIPSIS_PATTERN = /\s*\.(?: ?\.)+/g;
 const TRAILER_PATTERNS = {
   /** A Greek word is kept where it completes the English, as in "member of a φράτρα". */
   greek:
-    /(?<![\p{Script=Greek}\p{M}])(?!(?<=\b(?:an?|the|of)›? )\p{Script=Greek}{3,}(?: ?§| ?$| [a-z‹]))-?\p{Script=Greek}/u,
+    /(?<![\p{Script=Greek}\p{M}])(?!(?<=\b(?:an?|the|of|for›)›? )\p{Script=Greek}{3,}(?: ?§| ?$| [a-z‹]))-?\p{Script=Greek}/u,
   citation: /[§=\d([\])*<>]/,
   abbreviation: /\b[A-Za-z-]+\.(?![^‹]*›|$)/,
   finalAbbreviation:

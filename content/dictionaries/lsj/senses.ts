@@ -83,12 +83,16 @@ export function readSenses(entry: LsjEntry): LabeledSense[] {
     headings = isNumbered ? [...parents, readSectionHeading(section, inheritedLabels)] : parents;
     if (section.depth <= MAIN_DIVISION_DEPTH) divisionIndex += 1;
 
-    for (const { first, text } of groupTranslations(section.markedText)) {
+    for (const [index, { first, text }] of groupTranslations(section.markedText).entries()) {
+      // A section's own heading governs only its first sense: later ones change voice or class.
+      const governingHeadings = index === 0 ? headings : parents;
       senses.push({
         sectionPath: headings.map(({ number }) => number).join('.') || OPENING_SECTION_PATH,
         divisionIndex,
-        labels: inheritLabels(first.labels, inheritedLabels),
-        context: [...parents.map((heading) => heading.text), first.introduction].join(' '),
+        labels: inheritLabels(first.labels, governingHeadings.at(-1)?.labels ?? {}),
+        context: [...governingHeadings.map((heading) => heading.text), first.introduction].join(
+          ' ',
+        ),
         text,
       });
     }

@@ -29,9 +29,9 @@ const NON_TRANSLATION_PATTERN =
   /\b(?:(?:cf|Cf|opp|sc|Lat|Skt|Goth|Lith|OHG|OE|Germ|Engl|Ital|Fr|Hebr)\.|not\b|Verbs?(?: [a-z]+)+)[^,]*$|\bobsc\./;
 /** The rendering of an object alone, as in "τι ‹at› a thing". */
 const OBJECT_PATTERN = /^(?:of|at|for|from|to|in|with|by|on|upon|against|about) (?:a |one\b|some)/;
-/** Roman words that belong to the translation that they precede, as in "a kind of ‹cake›". */
+/** Roman words that belong to the translation that they precede, as in "a kind of ‹x›". */
 const LEADING_WORDS_PATTERN =
-  /(?:^|, |\. )((?:(?:an? |the )?(?:kind|sort|species|name|part|one) of(?: an?| the)?|(?:an?|the|any)(?: [a-z’-]+){0,3}|to(?: be)?|be|one’s) )$/;
+  /(?:^|, |\. )((?:(?:an? |the )?(?:kind|sort|species|name|part|one) of(?: an?| the)?|(?:an?|the|any)(?: [a-z’-]+){0,3}|to(?: be)?|be|one’s|[a-z]{2,}(?:al|ary|ic|ward)) )$/;
 /** Words that can stand directly before a translation without being part of it. */
 const CONNECTIVE_PATTERN =
   /\b(?:also|hence|then|so|and|but|simply|generally|mostly|commonly|merely|later|sense|usually|rarely|only|always|perhaps|literally|either)$/i;

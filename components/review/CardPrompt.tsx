@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { GreekText } from '@/components/ui/GreekText';
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -11,8 +11,14 @@ import { isUninflected } from '@/lib/lexicon/forms';
 
 import { CARD_TEXT_INSET } from './cardLayout';
 
-export function CardPrompt({ studyCard: { lemma, form } }: { studyCard: StudyCard }): ReactNode {
-  const headwordStyle = useFittedGreekStyle(lemma.headword, 'prompt', CARD_TEXT_INSET);
+interface CardPromptProps {
+  studyCard: StudyCard;
+  isCompact: boolean;
+}
+
+export function CardPrompt({ studyCard: { lemma, form }, isCompact }: CardPromptProps): ReactNode {
+  const headwordVariant = isCompact ? 'title' : 'prompt';
+  const headwordStyle = useFittedGreekStyle(lemma.headword, headwordVariant, CARD_TEXT_INSET);
   const asksForMeaning = isUninflected(form);
   const { title, detail } = asksForMeaning
     ? {
@@ -22,9 +28,9 @@ export function CardPrompt({ studyCard: { lemma, form } }: { studyCard: StudyCar
     : getFormLabel(form.features);
 
   return (
-    <View style={styles.prompt}>
+    <View style={{ gap: isCompact ? SPACE.xs : SPACE.lg }}>
       <View>
-        <GreekText variant="prompt" align="center" style={headwordStyle}>
+        <GreekText variant={headwordVariant} align="center" style={headwordStyle}>
           {lemma.headword}
         </GreekText>
         {!asksForMeaning && (
@@ -51,5 +57,3 @@ export function CardPrompt({ studyCard: { lemma, form } }: { studyCard: StudyCar
     </View>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { gap: SPACE.lg } });

@@ -27,7 +27,11 @@ export function FlashcardTurn({ turn, guardTap, onGrade }: FlashcardTurnProps): 
 
   return (
     <>
-      <ReviewCard studyCard={turn} onTap={isRevealed ? undefined : revealAnswer}>
+      <ReviewCard
+        studyCard={turn}
+        isRevealed={isRevealed}
+        onTap={isRevealed ? undefined : revealAnswer}
+      >
         {isRevealed ? (
           <FlipIn>
             <CardAnswer studyCard={turn} />

@@ -24,10 +24,12 @@ const APPEARANCES: Record<Grade, { label: string; color: ColorName; tint: ColorN
 
 interface GradeButtonsProps {
   card: Card;
+  /** The button of this grade is filled. */
+  proposedGrade?: Grade;
   onGrade: (grade: Grade) => void;
 }
 
-export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactNode {
+export function GradeButtons({ card, proposedGrade, onGrade }: GradeButtonsProps): ReactNode {
   const colors = useColors();
   const { getNow, playHaptic } = useServices();
   const [now] = useState(getNow);
@@ -38,24 +40,30 @@ export function GradeButtons({ card, onGrade }: GradeButtonsProps): ReactNode {
     <View style={styles.row}>
       {GRADES.map((grade) => {
         const { label, color, tint } = APPEARANCES[grade];
+        const isProposed = grade === proposedGrade;
+        const textColor = isProposed ? 'textOnAccent' : color;
         const interval = formatInterval(gradeCard(card, grade, { now, retention, weights }), now);
         return (
           <Touchable
             key={grade}
-            aria-label={`${label}, ${interval}`}
+            aria-label={`${label}, ${interval}${isProposed ? ', suggested' : ''}`}
             feedback="scale"
-            style={[styles.button, { backgroundColor: colors[tint] }]}
+            style={[styles.button, { backgroundColor: colors[isProposed ? color : tint] }]}
             onPress={() => {
               playHaptic();
               onGrade(grade);
             }}
           >
-            <ThemedText variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
+            <ThemedText
+              variant="caption"
+              color={textColor}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            >
               {interval}
             </ThemedText>
             <ThemedText
               variant="bodyEmphasis"
-              color={color}
+              color={textColor}
               maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
             >
               {label}

@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
 import Table from 'lucide-react-native/icons/table';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { getGridRoute } from '@/components/grid/gridRoute';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Panel } from '@/components/ui/Panel';
@@ -11,7 +12,6 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { CONTENT_COLUMN, CORNER, GUTTER, SPACE } from '@/constants/layout';
 import type { StudyCard } from '@/lib/cards/studyCard';
 import { DECK_LABELS } from '@/lib/grammar/labels';
-import { getGridRoute } from '@/components/grid/gridRoute';
 
 import { CardPrompt } from './CardPrompt';
 
@@ -20,14 +20,25 @@ const ANSWER_HEIGHT_RATIO = 0.29;
 
 interface ReviewCardProps {
   studyCard: StudyCard;
+  isRevealed: boolean;
+  /** Tightens the prompt, to leave room for a keyboard or a diff. */
+  isCompact?: boolean;
   onTap?: () => void;
-  /** The answer area, below the prompt. */
+  /** The answer area, below the prompt, or null for a card without one. */
   children: ReactNode;
 }
 
-export function ReviewCard({ studyCard, onTap, children }: ReviewCardProps): ReactNode {
+export function ReviewCard({
+  studyCard,
+  isRevealed,
+  isCompact = false,
+  onTap,
+  children,
+}: ReviewCardProps): ReactNode {
   const router = useRouter();
   const { height } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const [answerOffset, setAnswerOffset] = useState(0);
   const { form } = studyCard;
   const tapGesture = Gesture.Tap()
     .withTestId('cardTap')
@@ -35,8 +46,13 @@ export function ReviewCard({ studyCard, onTap, children }: ReviewCardProps): Rea
     .runOnJS(true)
     .onStart(() => onTap?.());
 
+  // With large text, the answer starts below the visible part of the card.
+  useEffect(() => {
+    if (isRevealed) scrollRef.current?.scrollTo({ y: answerOffset, animated: false });
+  }, [isRevealed, answerOffset]);
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Panel style={styles.card}>
         <View style={styles.header}>
           <ThemedText variant="caption" color="textSecondary">
@@ -49,16 +65,31 @@ export function ReviewCard({ studyCard, onTap, children }: ReviewCardProps): Rea
             onPress={() => router.navigate(getGridRoute(form.lemmaId, [form.id]))}
           />
         </View>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fill}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="always"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.fill}
+        >
           <GestureDetector gesture={tapGesture}>
             <View collapsable={false} style={styles.faces}>
-              <View style={styles.prompt}>
-                <CardPrompt studyCard={studyCard} />
+              <View style={[styles.prompt, isCompact && styles.compactPrompt]}>
+                <CardPrompt studyCard={studyCard} isCompact={isCompact} />
               </View>
-              <Divider />
-              <View style={[styles.answer, { minHeight: height * ANSWER_HEIGHT_RATIO }]}>
-                {children}
-              </View>
+              {children !== null && (
+                <View onLayout={(event) => setAnswerOffset(event.nativeEvent.layout.y)}>
+                  <Divider />
+                  <View
+                    style={[
+                      styles.answer,
+                      isCompact && styles.compactAnswer,
+                      { minHeight: height * ANSWER_HEIGHT_RATIO },
+                    ]}
+                  >
+                    {children}
+                  </View>
+                </View>
+              )}
             </View>
           </GestureDetector>
         </ScrollView>
@@ -69,6 +100,7 @@ export function ReviewCard({ studyCard, onTap, children }: ReviewCardProps): Rea
 
 const styles = StyleSheet.create({
   container: { ...CONTENT_COLUMN, flex: 1, padding: GUTTER, paddingTop: SPACE.xs },
+  compactContainer: { paddingTop: 0, paddingBottom: SPACE.sm },
   card: { flex: 1, borderRadius: CORNER.reviewCard },
   header: {
     paddingLeft: SPACE.lg,
@@ -80,5 +112,7 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   faces: { flexGrow: 1, paddingHorizontal: SPACE.lg },
   prompt: { flexGrow: 1, paddingBottom: SPACE.lg, justifyContent: 'center' },
-  answer: { paddingVertical: SPACE.md, justifyContent: 'center' },
+  compactPrompt: { paddingBottom: SPACE.sm },
+  answer: { paddingVertical: SPACE.lg, justifyContent: 'center' },
+  compactAnswer: { paddingVertical: SPACE.sm },
 });

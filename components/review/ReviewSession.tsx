@@ -1,4 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { DelayedSpinner } from '@/components/ui/DelayedSpinner';
@@ -8,12 +10,14 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { useGoBack } from '@/hooks/useGoBack';
 import type { Language } from '@/lib/grammar/categories';
+import { isUninflected } from '@/lib/lexicon/forms';
 import type { CardQueue } from '@/lib/queue/cardQueue';
 import { createSessionStore } from '@/stores/sessionStore';
 
 import { FlashcardTurn } from './FlashcardTurn';
 import { SessionEnd } from './SessionEnd';
 import { SessionHeader } from './SessionHeader';
+import { TypingTurn } from './TypingTurn';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface ReviewSessionProps {
@@ -23,19 +27,30 @@ interface ReviewSessionProps {
 
 export function ReviewSession({ createQueue }: ReviewSessionProps): ReactNode {
   const runtime = useRuntime();
-  // A sync can change the active language; a session keeps the one that it started with.
-  const [language] = useState(runtime.settingsStore.getState().settings.activeLang);
+  // A sync can change the language or the mode; a session keeps those that it started with.
+  const [{ activeLang: language, mode }] = useState(runtime.settingsStore.getState().settings);
   const [store] = useState(() => createSessionStore(runtime, createQueue(language)));
   const session = useStore(store);
   const { turn, isComplete, reviews, failure, loadNextCard, submitGrade } = session;
   const guardTap = useDoubleTapGuard();
   const goBack = useGoBack();
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     void loadNextCard();
   }, [loadNextCard]);
 
   function renderBody(): ReactNode {
+    if (turn && mode === 'type' && !isUninflected(turn.form)) {
+      return (
+        <TypingTurn
+          key={turn.turnNumber}
+          turn={turn}
+          guardTap={guardTap}
+          onGrade={(grade, typed) => void submitGrade(grade, typed)}
+        />
+      );
+    }
     if (turn) {
       return (
         <FlashcardTurn
@@ -55,8 +70,17 @@ export function ReviewSession({ createQueue }: ReviewSessionProps): ReactNode {
     <ThemeProvider language={language}>
       <Screen>
         <SessionHeader session={session} onClose={goBack} />
-        {renderBody()}
+        {/* The body ends in the bottom inset, which the offset lets the system keyboard cover. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={styles.body}
+        >
+          {renderBody()}
+        </KeyboardAvoidingView>
       </Screen>
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({ body: { flex: 1 } });

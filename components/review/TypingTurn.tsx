@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+
+import { FooterBar } from '@/components/ui/FooterBar';
+import { useContentQuery } from '@/hooks/useDatabaseQuery';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useSetting } from '@/hooks/useSettings';
+import { readLemmaForms } from '@/lib/lexicon/forms';
+import type { Grade } from '@/lib/scheduling/card';
+import { checkAnswer, proposeGrade, type AnswerResult } from '@/lib/typing/checkAnswer';
+import type { Turn } from '@/stores/sessionStore';
+
+import { AnswerEditor } from './AnswerEditor';
+import { CountLine } from './CountLine';
+import { FlipIn } from './FlipIn';
+import { GradeButtons } from './GradeButtons';
+import { ReviewCard } from './ReviewCard';
+import { TypedResult } from './TypedResult';
+import type { TapGuard } from './useDoubleTapGuard';
+
+interface TypingTurnProps {
+  turn: Turn;
+  guardTap: TapGuard;
+  onGrade: (grade: Grade, typed: string) => void;
+}
+
+/** A card whose form the learner types. The check proposes a grade, and the learner chooses one. */
+export function TypingTurn({ turn, guardTap, onGrade }: TypingTurnProps): ReactNode {
+  const { lemma, form, card, counts } = turn;
+  const strictness = useSetting('strictness');
+  const acceptMonotonicAncient = useSetting('acceptMonotonicAncient');
+  const isShortWindow = useIsShortWindow();
+  const { data: lemmaForms = [] } = useContentQuery(['lemmaForms', lemma.id], (reader) =>
+    readLemmaForms(reader, lemma.id),
+  );
+  const [answer, setAnswer] = useState<{ typed: string; result: AnswerResult } | null>(null);
+
+  function submitAnswer(typed: string): void {
+    const rules = { language: lemma.language, strictness, acceptMonotonicAncient };
+    setAnswer({ typed, result: checkAnswer(typed, form, lemmaForms, rules) });
+  }
+
+  return (
+    <>
+      <ReviewCard studyCard={turn} isCompact={isShortWindow} isRevealed={answer !== null}>
+        {answer && (
+          <FlipIn>
+            <TypedResult studyCard={turn} result={answer.result} />
+          </FlipIn>
+        )}
+      </ReviewCard>
+      {answer ? (
+        <FooterBar>
+          <GradeButtons
+            card={card}
+            proposedGrade={proposeGrade(answer.result)}
+            onGrade={(grade) => guardTap(() => onGrade(grade, answer.typed))}
+          />
+          <CountLine counts={counts} cardState={card.state} />
+        </FooterBar>
+      ) : (
+        <AnswerEditor studyCard={turn} guardTap={guardTap} onSubmit={submitAnswer} />
+      )}
+    </>
+  );
+}

@@ -55,3 +55,11 @@ export async function returnToForeground() {
   act(() => listeners.forEach((listener) => listener('active')));
   await advanceTime();
 }
+
+/** Moves a slider by one step, as a VoiceOver swipe does. */
+export async function adjustSlider(name, actionName) {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+  await advanceTime();
+}

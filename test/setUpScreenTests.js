@@ -1,6 +1,7 @@
-require('react-native-gesture-handler/jestSetup');
-
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// expo-router's testing library replaces Reanimated with this mock, which lacks useReducedMotion.
+require('react-native-reanimated/mock').useReducedMotion = () => false;
 
 beforeEach(() => {
   // launchApp turns fake timers on. A test's set-up, which comes before it, needs real ones.

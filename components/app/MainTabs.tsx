@@ -33,7 +33,7 @@ export function MainTabs(): ReactNode {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: TEXT_STYLES.small,
+        tabBarLabelStyle: { ...TEXT_STYLES.small, fontFamily: 'System' },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + bottom,
           backgroundColor: colors.surface,

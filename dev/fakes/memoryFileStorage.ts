@@ -1,4 +1,4 @@
-import { md5 } from 'hash-wasm';
+import { md5 } from 'js-md5';
 import type { Database, SqlJsStatic } from 'sql.js';
 
 import type { FileReader, FileStorage } from '@/services/files';
@@ -32,7 +32,7 @@ export function createMemoryFileStorage(sqlJs: SqlJsStatic): MemoryFileStorage {
     listFileNames: () => [...chunksByFileName.keys()],
     getByteCount: (fileName) =>
       chunksByFileName.has(fileName) ? countBytes(getChunks(fileName)) : null,
-    computeMd5: (fileName) => md5(readFile(fileName)),
+    computeMd5: async (fileName) => md5(readFile(fileName)),
     // Opening the bytes as a database is the only way to put a file in the file system of sql.js.
     getPath: (fileName) => getDatabasePath(new sqlJs.Database(readFile(fileName))),
     createFile(fileName) {

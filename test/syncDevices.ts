@@ -55,7 +55,7 @@ export async function syncDevices(...devices) {
 export async function dumpTables({ database }, tableNames = SYNCED_TABLES) {
   const rowsByTable = {};
   for (const tableName of tableNames) {
-    rowsByTable[tableName] = await database.queryRows(`SELECT * FROM ${tableName} ORDER BY 1, 2`);
+    rowsByTable[tableName] = await database.queryRows(`SELECT * FROM ${tableName} ORDER BY 1`);
   }
   return rowsByTable;
 }
@@ -73,4 +73,10 @@ export function runDuringRequest({ iCloud }, methodName, action) {
     await action();
     return response;
   });
+}
+
+/** Makes each save fail of a record whose name starts with `namePrefix`. */
+export function failSaves(account, namePrefix, errorFields = {}) {
+  const error = { code: 'other', message: 'internalError', ...errorFields };
+  account.getSaveError = ({ name }) => (name.startsWith(namePrefix) ? error : null);
 }

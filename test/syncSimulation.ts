@@ -10,13 +10,12 @@ import { readSettings, saveSetting } from '@/lib/settings/settingsTable';
 import { resetProgress } from '@/lib/sync/reset';
 
 import { SimulatedDevice } from './simulatedDevice';
-import { FORM_ID, LEMMA_ID, OTHER_FORM_ID, readLogIds } from './syncDevices';
+import { failSaves, FORM_ID, LEMMA_ID, OTHER_FORM_ID, readLogIds } from './syncDevices';
 import { createFilter, NOON } from './testDevice';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const FORM_IDS = [FORM_ID, OTHER_FORM_ID, 'el-unreleased:base'];
-const RECORD_ERROR = { code: 'other', message: 'internalError' };
 
 /** Each event has a relative frequency, an arbitrary for its value, and its effect on one device. */
 const EVENTS = {
@@ -76,10 +75,7 @@ const EVENTS = {
   failRecords: {
     weight: 2,
     values: fc.constantFrom('card', 'reviewLog', 'tombstone', 'reset'),
-    apply({ iCloud }, recordType) {
-      iCloud.account.getSaveError = ({ name }) =>
-        name.startsWith(recordType) ? RECORD_ERROR : null;
-    },
+    apply: ({ iCloud }, recordType) => failSaves(iCloud.account, recordType),
   },
   restoreService: { weight: 6, apply: restoreService },
   expireTokens: { weight: 1, apply: ({ iCloud }) => iCloud.account.expireChangeTokens() },

@@ -33,7 +33,7 @@ const SCOPE_DESCRIPTIONS = {
     icon: Smartphone,
     title: 'On this device only',
     subtitle:
-      'Sync is off, so iCloud and your other devices keep their progress. It comes back here if you turn sync on.',
+      "This device isn't syncing, so your other devices keep their progress. Anything stored in iCloud comes back here once sync is on.",
     buttonLabel: 'Reset on this device',
   },
 };

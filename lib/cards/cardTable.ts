@@ -14,8 +14,9 @@ export const CARD_COLUMNS = `
 
 /** The subquery yields nulls for a form that the content lacks, which archives the card. */
 const LINK_CARDS_TO_CONTENT = `
-  UPDATE cards SET (lemma_key, slot_key, deck, frequency_rank, is_common) = (
-    SELECT forms.lemma_key, forms.slot_key, slots.deck, lemmas.frequency_rank, forms.is_common
+  UPDATE cards SET (lemma_key, slot_key, deck, frequency_rank, is_common, share_basis_points) = (
+    SELECT forms.lemma_key, forms.slot_key, slots.deck, lemmas.frequency_rank, forms.is_common,
+      forms.share_basis_points
     FROM lemmas CROSS JOIN slots CROSS JOIN forms
     WHERE lemmas.lemma_id = cards.lemma_id AND slots.code = cards.slot_code
       AND forms.lemma_key = lemmas.lemma_key AND forms.slot_key = slots.slot_key

@@ -29,11 +29,12 @@ export const MIGRATIONS: readonly string[] = [
     deck TEXT,
     frequency_rank INTEGER,
     is_common INTEGER,
+    share_basis_points INTEGER,
     is_archived INTEGER GENERATED ALWAYS AS (lemma_key IS NULL)
   );
   CREATE INDEX cards_by_due
     ON cards (language, due, frequency_rank, state, deck, slot_key, lemma_key);
-  CREATE INDEX cards_by_lemma ON cards (lemma_key, slot_key, state, is_common);
+  CREATE INDEX cards_by_lemma ON cards (lemma_key, slot_key, state, is_common, share_basis_points);
 
   CREATE TABLE review_logs (
     id TEXT PRIMARY KEY,

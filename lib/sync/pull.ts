@@ -38,7 +38,8 @@ async function discardChangeToken(transaction: Transaction): Promise<void> {
   await writeDeviceState(transaction, 'skippingAppVersion', null);
 }
 
-async function pullPages(context: SyncContext, options: PullOptions): Promise<void> {
+/** Commits each page together with its change token. */
+export async function pullPages(context: SyncContext, options: PullOptions): Promise<void> {
   const { database, services, onSettingsPulled } = context;
   let hasMore = true;
   while (hasMore) {

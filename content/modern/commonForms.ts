@@ -1,20 +1,20 @@
 import type { PartOfSpeech } from '@/lib/grammar/categories';
 
+import { getCommonCount, type CommonCounts } from '../studyOrder/commonCount';
 import { orderStudyForms } from '../studyOrder/orderStudyForms';
 import type { InflectedForm, StudyForm } from '../types';
 import { getMainWord, matchesAnySelector } from './cells';
 import type { Lemma } from './lexicon/readLemmas';
 import { getSlotShare, getVoiceShare } from './slotShares';
 
-/** The number of common forms of a lemma, by its frequency rank. */
-const COMMON_COUNTS: Record<PartOfSpeech, { top100: number; top1000: number; others: number }> = {
-  verb: { top100: 24, top1000: 14, others: 7 },
-  noun: { top100: 5, top1000: 5, others: 3 },
-  adjective: { top100: 10, top1000: 8, others: 4 },
-  participle: { top100: 10, top1000: 8, others: 4 },
-  pronoun: { top100: 19, top1000: 12, others: 6 },
-  article: { top100: 24, top1000: 12, others: 6 },
-  other: { top100: 1, top1000: 1, others: 1 },
+const COMMON_COUNTS: Record<PartOfSpeech, CommonCounts> = {
+  verb: [24, 14, 7],
+  noun: [5, 5, 3],
+  adjective: [10, 8, 4],
+  participle: [10, 8, 4],
+  pronoun: [19, 12, 6],
+  article: [24, 12, 6],
+  other: [1, 1, 1],
 };
 
 /**
@@ -66,14 +66,12 @@ function poolShares(paradigm: RankedParadigm): Map<InflectedForm, number> {
 }
 
 /** The count for the lemma's rank, but at most one form per word other than the headword. */
-function getCommonCount({ lemma, rank, forms }: RankedParadigm): number {
+function countCommonForms({ lemma, rank, forms }: RankedParadigm): number {
   const words = forms
     .filter(({ features }) => features.case !== 'vocative')
     .map(({ text }) => getMainWord(text));
   const wordCount = new Set(words).size - 1;
-  const counts = COMMON_COUNTS[lemma.partOfSpeech];
-  if (rank <= 100) return Math.min(counts.top100, wordCount);
-  return Math.min(rank <= 1000 ? counts.top1000 : counts.others, wordCount);
+  return Math.min(getCommonCount(COMMON_COUNTS[lemma.partOfSpeech], rank), wordCount);
 }
 
 /** Returns the forms in new-card order, with the common ones marked. */
@@ -88,7 +86,7 @@ export function selectCommonForms(paradigm: RankedParadigm): StudyForm[] {
   return orderStudyForms(forms, {
     headword: lemma.headword,
     getWeight: (form) => shares.get(form) ?? 0,
-    commonCount: getCommonCount(paradigm),
+    commonCount: countCommonForms(paradigm),
     citationFeatures: citationForm.features,
     isAlwaysCommon: (form) =>
       commonParts.includes(form) || matchesAnySelector(form.features, lemma.commonCells),

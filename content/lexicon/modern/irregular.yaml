@@ -148,6 +148,34 @@
   singular: { nominative: ήπ-αρ, genitive: ήπ-ατος, accusative: ήπ-αρ, vocative: ήπ-αρ }
   plural: { nominative: ήπ-ατα, genitive: ηπ-άτων, accusative: ήπ-ατα, vocative: ήπ-ατα }
 
+νους:
+  singular: { nominative: ν-ους, genitive: ν-ου, accusative: ν-ου, vocative: ν-ου }
+
+ήμισυ:
+  singular: { nominative: ήμισ-υ, genitive: ημίσ-εος, accusative: ήμισ-υ, vocative: ήμισ-υ }
+
+δάκρυ:
+  singular: { nominative: δάκρυ, genitive: δακρύ-ου, accusative: δάκρυ, vocative: δάκρυ }
+  plural: { nominative: δάκρυ-α, genitive: δακρύ-ων, accusative: δάκρυ-α, vocative: δάκρυ-α }
+
+δόρυ:
+  singular: { nominative: δόρ-υ, genitive: δόρ-ατος, accusative: δόρ-υ, vocative: δόρ-υ }
+  plural: { nominative: δόρ-ατα, genitive: δορ-άτων, accusative: δόρ-ατα, vocative: δόρ-ατα }
+
+όρχις:
+  singular: { nominative: όρχ-ις, genitive: όρχ-εως, accusative: όρχ-ι, vocative: όρχ-ι }
+  plural: { nominative: όρχ-εις, genitive: όρχ-εων, accusative: όρχ-εις, vocative: όρχ-εις }
+
+ύβρις:
+  singular:
+    {
+      nominative: ύβρ-ις/ύβρ-η,
+      genitive: ύβρ-εως/ύβρ-ης,
+      accusative: ύβρ-η/ύβρ-ιν,
+      vocative: ύβρ-ις,
+    }
+  plural: { nominative: ύβρ-εις, genitive: ύβρ-εων, accusative: ύβρ-εις, vocative: ύβρ-εις }
+
 είμαι:
   present.indicative.active.singular: { first: εί-μαι, second: εί-σαι, third: εί-ναι }
   present.indicative.active.plural: { first: εί-μαστε, second: εί-στε/εί-σαστε, third: εί-ναι }

@@ -28,10 +28,6 @@ function markWords(words: string[], glideSpellings: string[]): string[] {
   return words.map((word) => markGlides(word, glideSpellings));
 }
 
-function applyExceptions(cells: Cell[], row: NominalRow): Cell[] {
-  return clearUnusedCells(applyOverrides(cells, row.overrides), row.unusedCells);
-}
-
 export function generateUninflectedCells({ headword, variants }: UninflectedRow): Cell[] {
   const spellings = [headword, ...variants].map((text) => ({ text, endingIndex: null }));
   return [{ features: {}, spellings }];
@@ -53,14 +49,16 @@ function declineRow<ClassName>(
 }
 
 export function generateNounCells(row: NounRow): Cell[] {
-  return applyExceptions(declineRow(row, declineNoun), row);
+  const cells = applyOverrides(declineRow(row, declineNoun), row.overrides);
+  return clearUnusedCells(cells, row.unusedCells);
 }
 
 export function generateAdjectiveCells(row: AdjectiveRow): Cell[] {
   const degreeCells = FEATURE_VALUES.degree.flatMap((degree) =>
     addFeatures(declineDerivedAdjective(markWords(row[degree], row.synizesis)), { degree }),
   );
-  return applyExceptions([...declineRow(row, declineAdjective), ...degreeCells], row);
+  const positiveCells = applyOverrides(declineRow(row, declineAdjective), row.overrides);
+  return clearUnusedCells([...positiveCells, ...degreeCells], row.unusedCells);
 }
 
 function createVerb(row: VerbRow): Verb {

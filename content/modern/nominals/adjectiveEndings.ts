@@ -51,6 +51,12 @@ export const ADJECTIVE_DECLENSIONS = {
     },
     n: NOUN_DECLENSIONS['ο-α'],
   },
+  // έγκυος
+  'ος-ος-ο': {
+    m: NOUN_DECLENSIONS['ος-οι'],
+    f: NOUN_DECLENSIONS['ος-οι'],
+    n: NOUN_DECLENSIONS['ο-α'],
+  },
   // εκείνος, εκείνον
   'ος(ον)-η-ο': {
     m: MASCULINE_WITH_FINAL_NU,

@@ -1,7 +1,7 @@
 import { markMobile, stressPenult, type Declension } from './declension';
 
 const MASCULINE_DECLENSIONS = {
-  // δρόμος; άνθρωπος, ανθρώπου; also the feminine οδός and είσοδος
+  // δρόμος; άνθρωπος, ανθρώπου
   'ος-οι': {
     singular: {
       nominative: ['ος'],
@@ -139,6 +139,21 @@ const FEMININE_DECLENSIONS = {
       vocative: [stressPenult('εις')],
     },
   },
+  // οδός; είσοδος, εισόδου
+  'ος(ο)-οι': {
+    singular: {
+      nominative: ['ος'],
+      genitive: [markMobile('ου')],
+      accusative: ['ο'],
+      vocative: ['ε', 'ο'],
+    },
+    plural: {
+      nominative: ['οι'],
+      genitive: [markMobile('ων')],
+      accusative: [markMobile('ους')],
+      vocative: ['οι'],
+    },
+  },
   // μαμά
   'ά-άδες': {
     singular: { nominative: ['ά'], genitive: ['άς'], accusative: ['ά'], vocative: ['ά'] },
@@ -216,6 +231,11 @@ const NEUTER_DECLENSIONS = {
       accusative: [stressPenult('η')],
       vocative: [stressPenult('η')],
     },
+  },
+  // εκκρεμές
+  'ές-ή': {
+    singular: { nominative: ['ές'], genitive: ['ούς'], accusative: ['ές'], vocative: ['ές'] },
+    plural: { nominative: ['ή'], genitive: ['ών'], accusative: ['ή'], vocative: ['ή'] },
   },
   // κύμα; όνομα, ονόματος
   'α-ατα': {

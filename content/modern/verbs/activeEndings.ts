@@ -67,7 +67,17 @@ export const ACTIVE_CONJUGATIONS = {
     },
     gerund: ['ώντας'],
   },
-  // Learned verbs of the first class: αντιδρώ, αντιδράς
+  // Learned verbs of the first class that also have the colloquial present: εκτιμώ, εκτιμάει
+  'ώ(άει)': {
+    present: {
+      singular: { first: ['ώ', 'άω'], second: ['άς'], third: ['ά', 'άει'] },
+      plural: { first: ['ούμε', 'άμε'], second: ['άτε'], third: ['ούν', 'άνε', 'ούνε'] },
+    },
+    imperfect: STRESSED_IMPERFECT_ENDINGS,
+    imperative: { singular: [], plural: ['άτε'] },
+    gerund: ['ώντας'],
+  },
+  // Learned verbs of the first class: συνιστώ, συνιστάς
   'ώ(άς)': {
     present: {
       singular: { first: ['ώ'], second: ['άς'], third: ['ά'] },

@@ -1,5 +1,6 @@
 import type { Cell } from '../cells';
 import { attachEnding, type Spelling } from '../phonology/attachEnding';
+import { countSyllables } from '../phonology/syllables';
 import { PERFECTIVE_ENDINGS } from './activeEndings';
 import type { Conjugation, PrincipalPart } from './conjugation';
 
@@ -11,7 +12,7 @@ const SIGMATIC_COUNTERPARTS = [
   { passiveSuffix: /σ[τθ]$/, sigmaticSuffix: 'σ' }, // φανταστώ, φαντάσου
   { passiveSuffix: /χ[τθ]$/, sigmaticSuffix: 'ξ' }, // δεχτώ, δέξου
   { passiveSuffix: /φ[τθ]$/, sigmaticSuffix: 'ψ' }, // σκεφτώ, σκέψου
-  { passiveSuffix: /ευ[τθ]$/, sigmaticSuffix: 'εψ' }, // ονειρευτώ, ονειρέψου
+  { passiveSuffix: /ευτ$/, sigmaticSuffix: 'εψ' }, // ονειρευτώ, ονειρέψου
   { passiveSuffix: /θ$/, sigmaticSuffix: 'σ' }, // θυμηθώ, θυμήσου
 ];
 
@@ -38,18 +39,22 @@ function buildActiveSingular({ stem, endings }: PrincipalPart): Spelling {
   return attachEnding(stem, endings === PERFECTIVE_ENDINGS.ώ ? 'ές' : 'ε', 'antepenult');
 }
 
-/** δείτε; φάτε, γράψτε, βάλτε; μάθετε. */
-function buildActivePlural({ stem, endings }: PrincipalPart): Spelling {
-  if (endings === PERFECTIVE_ENDINGS.ώ) return attachEnding(stem, 'είτε');
-  const dropsVowel =
-    endings === PERFECTIVE_ENDINGS['ω(ς)'] || SIGMATIC_STEM.test(stem) || LIQUID_STEM.test(stem);
-  return attachEnding(stem, dropsVowel ? 'τε' : 'ετε');
+function selectActivePluralEndings({ stem, endings }: PrincipalPart): string[] {
+  if (endings === PERFECTIVE_ENDINGS.ώ) return ['είτε']; // δείτε
+  if (endings === PERFECTIVE_ENDINGS['ω(ς)']) return ['τε']; // φάτε
+  if (SIGMATIC_STEM.test(stem)) return ['τε']; // γράψτε
+  if (!LIQUID_STEM.test(stem)) return ['ετε']; // μάθετε
+  return countSyllables(stem) === 1 ? ['τε'] : ['ετε', 'τε']; // φέρτε; αναφέρετε
+}
+
+function buildActivePlural(part: PrincipalPart): Spelling[] {
+  return selectActivePluralEndings(part).map((ending) => attachEnding(part.stem, ending));
 }
 
 export function buildActiveAoristImperative(perfective: PrincipalPart[]): Cell[] {
   return createImperativeCells(
     perfective.map(buildActiveSingular),
-    perfective.map(buildActivePlural),
+    perfective.flatMap(buildActivePlural),
   );
 }
 

@@ -1,13 +1,15 @@
 import type { Conjugation, PersonalEndings } from './conjugation';
 
+const FIRST_CONJUGATION_PRESENT: PersonalEndings = {
+  singular: { first: ['ομαι'], second: ['εσαι'], third: ['εται'] },
+  plural: { first: ['όμαστε'], second: ['εστε', 'όσαστε'], third: ['ονται'] },
+};
+
 /** The singular of the present imperative (γράφου) is obsolete in every passive conjugation. */
 export const PASSIVE_CONJUGATIONS = {
   // First conjugation: γράφομαι
   ομαι: {
-    present: {
-      singular: { first: ['ομαι'], second: ['εσαι'], third: ['εται'] },
-      plural: { first: ['όμαστε'], second: ['εστε', 'όσαστε'], third: ['ονται'] },
-    },
+    present: FIRST_CONJUGATION_PRESENT,
     imperfect: {
       singular: {
         first: ['όμουν', 'όμουνα'],
@@ -18,6 +20,23 @@ export const PASSIVE_CONJUGATIONS = {
         first: ['όμασταν', 'όμαστε'],
         second: ['όσασταν', 'όσαστε'],
         third: ['ονταν', 'όντουσαν', 'όντανε'],
+      },
+    },
+    imperative: { singular: [], plural: ['εστε'] },
+  },
+  // Loanwords in -άρω and -ίρω: σερβίρομαι, σερβιριζόμουν
+  'ομαι(ιζόμουν)': {
+    present: FIRST_CONJUGATION_PRESENT,
+    imperfect: {
+      singular: {
+        first: ['ιζόμουν', 'όμουν'],
+        second: ['ιζόσουν', 'όσουν'],
+        third: ['ιζόταν', 'όταν'],
+      },
+      plural: {
+        first: ['ιζόμασταν', 'όμασταν'],
+        second: ['ιζόσασταν', 'όσασταν'],
+        third: ['ονταν', 'ίζονταν'],
       },
     },
     imperative: { singular: [], plural: ['εστε'] },

@@ -32,8 +32,9 @@ export function compareCells(
       spellings.map(({ text }) => getMainWord(text)),
     ]),
   );
+  const indeclinableWords = wordsBySlotCode.get(getSlotCode({}));
   return [...table].map(([slotCode, expectedWords]) => {
-    const words = wordsBySlotCode.get(slotCode);
+    const words = wordsBySlotCode.get(slotCode) ?? indeclinableWords;
     const generatedText = [...new Set(words)].join('/') || 'nothing';
     return {
       outcome: getOutcome(words, expectedWords),

@@ -6,10 +6,14 @@ import { REPOSITORY_ROOT } from './paths';
 
 const INPUT_FILE_PATTERN = /(?<!\.test)\.(ts|tsv|yaml|json)$/;
 
+/** The release guard reads the build's output, so recording a release must not make it stale. */
+const RELEASE_GUARD_DIRECTORY = 'content/build/release';
+
 function listInputFiles(directory: string): string[] {
   return readdirSync(join(REPOSITORY_ROOT, directory), { recursive: true, encoding: 'utf8' })
     .filter((fileName) => INPUT_FILE_PATTERN.test(fileName))
     .map((fileName) => join(directory, fileName))
+    .filter((filePath) => !filePath.startsWith(RELEASE_GUARD_DIRECTORY))
     .sort();
 }
 

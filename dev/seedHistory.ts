@@ -7,6 +7,7 @@ import { LANGUAGES, type Language } from '@/lib/grammar/categories';
 import { createFormId } from '@/lib/grammar/slotCodes';
 import { Grade, type Card, type CardState } from '@/lib/scheduling/card';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
+import { computeLogChecksum } from '@/lib/sync/logChecksum';
 
 import { createRandom, type Random } from './random';
 
@@ -37,7 +38,7 @@ export async function seedHistory(database: Database, size: HistorySize, now: Da
         const ageDays = Math.floor((size.dayCount * (formIds.length - 1 - index)) / formIds.length);
         const logs = createLogs(formId, ageDays, size.logsPerCard, now, random);
         for (const log of logs) await writeReviewLog(transaction, log);
-        await writeCard(transaction, createCard(logs));
+        await writeCard(transaction, createCard(logs), computeLogChecksum(logs));
       }
     });
   }

@@ -11,6 +11,8 @@ import type { StudyOverview } from '@/lib/queue/studyOverview';
 import { formatDueTime } from '@/lib/scheduling/dueText';
 import { formatCount } from '@/lib/text/numbers';
 
+import { TodayFigures } from './TodayFigures';
+
 interface CaughtUpPanelProps {
   overview: StudyOverview;
   nextCardAt: number;
@@ -26,6 +28,7 @@ export function CaughtUpPanel({ overview, nextCardAt }: CaughtUpPanelProps): Rea
         title="All caught up"
         message={`Your next ${LANGUAGE_LABELS[language].full} card is due ${formatDueTime(nextCardAt, now)}`}
       />
+      <TodayFigures language={language} />
       {counts.learning > 0 && (
         <>
           <Divider />

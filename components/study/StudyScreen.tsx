@@ -3,16 +3,18 @@ import type { ReactNode } from 'react';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { useUserQuery } from '@/hooks/useDatabaseQuery';
+import { useProgressSummary } from '@/hooks/useProgressSummary';
 import { useStudyOverview } from '@/hooks/useStudyOverview';
-import { hasReviewLogs } from '@/lib/cards/reviewLogTable';
 
 import { FirstUseGuide } from './FirstUseGuide';
+import { ProgressPanel } from './ProgressPanel';
 import { TodayPanel } from './TodayPanel';
+import { WeakestSpotPanel } from './WeakestSpotPanel';
+import { WeekPanel } from './WeekPanel';
 
 export function StudyScreen(): ReactNode {
   const overviewQuery = useStudyOverview();
-  const { data: hasStudied } = useUserQuery(['hasReviewLogs'], hasReviewLogs);
+  const { data: summary } = useProgressSummary();
   return (
     <TabScreen title="Study">
       <ScrollColumn>
@@ -20,7 +22,17 @@ export function StudyScreen(): ReactNode {
           {(overview) => (
             <>
               <TodayPanel overview={overview} />
-              {hasStudied === false && <FirstUseGuide />}
+              {summary === null && <FirstUseGuide />}
+              {summary && (
+                <>
+                  <WeekPanel
+                    studiedWeekdays={summary.studiedWeekdays}
+                    streakDayCount={summary.streakDayCount}
+                  />
+                  <ProgressPanel vocabulary={summary.vocabulary} />
+                  <WeakestSpotPanel topics={summary.topics} />
+                </>
+              )}
             </>
           )}
         </QueryView>

@@ -1,5 +1,11 @@
 import type { Deck, Language } from './categories';
-import { lookUpFeature, type FeatureName, type Features, type FeatureTable } from './features';
+import {
+  FEATURE_NAMES,
+  lookUpFeature,
+  type FeatureName,
+  type Features,
+  type FeatureTable,
+} from './features';
 
 export const LANGUAGE_LABELS: Record<Language, { short: string; full: string; native: string }> = {
   modern: { short: 'Modern', full: 'Modern Greek', native: 'Νέα Ελληνικά' },
@@ -81,6 +87,11 @@ export function describeFeatures(features: Features): string {
     ? [describeConjugation(features), agreement]
     : [agreement, joinLabels(features, ['degree', 'variant'], ', ')];
   return parts.filter((part) => part !== '').join(', ') || 'uninflected';
+}
+
+/** Names a part of the grammar: "Aorist passive", "Imperative" or "Genitive plural". */
+export function getTopicLabel(features: Features): string {
+  return capitalizeText(joinLabels(features, FEATURE_NAMES));
 }
 
 export function capitalizeText(text: string): string {

@@ -88,6 +88,19 @@ export async function readEarliestDue(
   return row?.due ?? null;
 }
 
+/** Counts the started cards in `scope` for each distinct `due` before `end`. */
+export function countCardsByDue(
+  reader: SqlReader,
+  scope: StudyScope,
+  end: Date,
+): Promise<{ due: number; cardCount: number }[]> {
+  return reader.queryRows(
+    `WITH ${FILTER_TABLES}
+     SELECT due, count(*) AS cardCount FROM cards WHERE due < $end AND ${IS_ELIGIBLE} GROUP BY due`,
+    { ...createFilterParameters(scope.language, scope.filters), $end: end.getTime() },
+  );
+}
+
 function createParameters(scope: StudyScope, now: Date): Record<string, SqlValue> {
   const toleranceEnd = addHours(getStudyDayStart(now), TIME_ZONE_TOLERANCE_HOURS);
   return {

@@ -75,7 +75,7 @@ const PACKAGE_ROOTS = ['date-fns', 'lucide-react-native'].map((name) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '**/.expo', 'dist', 'ios', 'output']),
+  globalIgnores(['.cache', '**/.expo', '**/dist', 'ios', 'output']),
   expoConfig,
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },

@@ -66,6 +66,29 @@ describe('createContentDatabase', () => {
     ]);
   });
 
+  it('moves the shares of the inflected forms spelled like the headword to the lemma', async () => {
+    const neuter = createTestEntry(
+      { id: 'grc-doron', headword: 'δῶρον', gloss: 'gift', partOfSpeech: 'noun' },
+      [
+        ['δῶρ-ον', { case: 'nominative' }],
+        ['δῶρ-ον', { case: 'accusative' }],
+        ['δώρ-ου', { case: 'genitive' }],
+        ['δώρ-ῳ', { case: 'dative' }],
+      ],
+    );
+
+    const shares = await selectValues(
+      [neuter, INDECLINABLE_NOUN],
+      `SELECT headword, citation_share_basis_points, sum(share_basis_points)
+       FROM lemmas JOIN forms USING (lemma_key) GROUP BY lemma_key`,
+    );
+
+    expect(shares).toEqual([
+      ['δῶρον', 5000, 5000],
+      ['ἄλφα', 0, 10000],
+    ]);
+  });
+
   it('produces the same bytes from the same entries', async () => {
     const firstBytes = serializeDatabase(await createTestContent([VERB, NOUN]));
     const secondBytes = serializeDatabase(await createTestContent([VERB, NOUN]));

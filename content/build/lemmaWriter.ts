@@ -3,8 +3,9 @@ import type { Database, Statement } from 'sql.js';
 import type { Etymology } from '@/lib/lexicon/etymology';
 
 import { createGlossDefinitions } from '../dictionaries/loadDefinitions';
-import { deriveGlossInflections } from '../glosses/deriveGlossInflections';
+import { deriveGlossInflections, isFeatureless } from '../glosses/deriveGlossInflections';
 import { transcribeToIpa } from '../ipa/transcribe';
+import { isSpelledLikeHeadword } from '../studyOrder/orderStudyForms';
 import type { StudyForm } from '../types';
 import type { RankedLemma } from './rankedLemmas';
 import { SearchIndexWriter } from './searchIndexWriter';
@@ -17,6 +18,12 @@ const FORM_TEXT_PATTERN = /^\p{Script=Greek}[\p{Script=Greek} ,’]*$/u;
 
 function convertToBasisPoints(share: number): number {
   return Math.round(share * BASIS_POINTS_PER_UNIT);
+}
+
+function countsAsCitation(form: StudyForm, headword: string): boolean {
+  return (
+    form.isCitation || (isSpelledLikeHeadword(form, headword) && !isFeatureless(form.features))
+  );
 }
 
 function validateForms(lemmaId: string, forms: StudyForm[]): void {
@@ -64,6 +71,7 @@ export class LemmaWriter {
     const { forms, citationSuffix, principalParts } = entry.generateParadigm();
     validateForms(entry.id, forms);
     const cells = forms.map((form) => form.features);
+    const citationForms = forms.filter((form) => countsAsCitation(form, entry.headword));
 
     this.insertLemma.run([
       lemmaKey,
@@ -76,7 +84,7 @@ export class LemmaWriter {
       entry.gender,
       entry.gloss,
       JSON.stringify(deriveGlossInflections(entry, cells)),
-      convertToBasisPoints(forms.find((form) => form.isCitation)?.share ?? 0),
+      convertToBasisPoints(citationForms.reduce((sum, form) => sum + form.share, 0)),
     ]);
     this.insertDetails.run([
       lemmaKey,
@@ -97,7 +105,7 @@ export class LemmaWriter {
         form.alternatives.length > 0 ? form.alternatives.join('|') : null,
         form.endingIndex,
         Number(form.isCommon),
-        convertToBasisPoints(form.share),
+        citationForms.includes(form) ? 0 : convertToBasisPoints(form.share),
       ]);
     }
     this.slotWriter.writeDeckLemmas(lemma, slottedForms);

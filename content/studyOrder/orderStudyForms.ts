@@ -19,7 +19,10 @@ function hasFeatures(form: InflectedForm, features: Features): boolean {
 }
 
 /** A preceding particle does not count, since the learner does not type it: θα γράφω. */
-function isSpelledLikeHeadword({ text, alternatives }: InflectedForm, headword: string): boolean {
+export function isSpelledLikeHeadword(
+  { text, alternatives }: InflectedForm,
+  headword: string,
+): boolean {
   return [text, ...alternatives].some(
     (spelling) => spelling === headword || spelling.endsWith(` ${headword}`),
   );

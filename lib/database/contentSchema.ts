@@ -22,7 +22,8 @@ export const CONTENT_SCHEMA = `
     gloss TEXT NOT NULL,
     -- JSON: the English inflections from which each form's gloss is composed.
     gloss_inflections TEXT NOT NULL,
-    -- The share of the citation form, in the unit of forms.share_basis_points.
+    -- The summed share of the inflected forms that are spelled like the headword, in the unit of
+    -- forms.share_basis_points. They have no common card.
     citation_share_basis_points INTEGER NOT NULL,
     UNIQUE (language, frequency_rank)
   );
@@ -59,7 +60,8 @@ export const CONTENT_SCHEMA = `
     alternatives TEXT, -- separated by "|"
     ending_index INTEGER,
     is_common INTEGER NOT NULL,
-    -- The form's estimated share of its lemma's tokens, from 0 to 10,000.
+    -- The form's estimated share of its lemma's tokens, from 0 to 10,000. It is 0 for the forms in
+    -- lemmas.citation_share_basis_points, so that coverage counts no form twice.
     share_basis_points INTEGER NOT NULL,
     PRIMARY KEY (lemma_key, slot_key)
   ) WITHOUT ROWID;

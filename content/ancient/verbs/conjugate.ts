@@ -1,5 +1,5 @@
 import type { InflectedForm } from '@/content/types';
-import { FEATURE_VALUES, type Features, type Tense } from '@/lib/grammar/features';
+import type { Features } from '@/lib/grammar/features';
 
 import { splitVariants } from '../nominals/caseTable';
 import { declineParticiple } from '../nominals/participles';
@@ -11,11 +11,17 @@ import {
   prefixStem,
   type PrefixedStem,
 } from './accent';
-import { FINITE_TABLE_NAMES, type Conjugation, type FiniteCell } from './conjugation';
+import type { Conjugation } from './conjugation';
 import { spellPeriphrasis } from './periphrasis';
 import { attachPreverbs, type Preverb } from './preverbs';
 import { listSystemStems, type PrincipalParts } from './principalParts';
-import { TENSE_SYSTEMS, type SystemCode, type TenseSystem } from './systems';
+import {
+  FINITE_CELLS,
+  TENSE_SYSTEMS,
+  type FiniteCell,
+  type SystemCode,
+  type TenseSystem,
+} from './systems';
 
 export interface BaseVerb {
   parts: PrincipalParts;
@@ -33,14 +39,6 @@ interface SystemSource {
   stems: { plain: PrefixedStem; augmented: PrefixedStem[]; conjugation: Conjugation }[];
   irregularForms: Conjugation;
 }
-
-const PAST_TENSES: Partial<Record<Tense, Tense>> = { present: 'imperfect', perfect: 'pluperfect' };
-
-const FINITE_CELLS: FiniteCell[] = FINITE_TABLE_NAMES.flatMap((tableName) =>
-  FEATURE_VALUES.number.flatMap((number) =>
-    FEATURE_VALUES.person.map((person) => ({ tableName, number, person })),
-  ),
-);
 
 function resolveSource(
   { preverbs, parts, irregularForms }: Verb,
@@ -64,12 +62,17 @@ function spellFiniteCell(
   if (irregularCell !== undefined) {
     return splitVariants(irregularCell).map((form) => accentIrregularForm(preverbs, form, isPast));
   }
-  return stems.flatMap(({ plain, augmented, conjugation }) => {
+
+  const spellings: string[] = [];
+  for (const { plain, augmented, conjugation } of stems) {
     const endings = splitVariants(conjugation[tableName]?.[number]?.[person]);
-    return (isPast ? augmented : [plain]).flatMap((stem) =>
-      endings.map((ending) => accentFiniteForm(stem, ending, tableName === 'optative')),
-    );
-  });
+    for (const stem of isPast ? augmented : [plain]) {
+      spellings.push(
+        ...endings.map((ending) => accentFiniteForm(stem, ending, tableName === 'optative')),
+      );
+    }
+  }
+  return spellings;
 }
 
 function spellInfinitive({ preverbs, stems, irregularForms }: SystemSource): string[] {
@@ -100,8 +103,9 @@ function declineVariants(
 
 function listParticipleForms(sources: SystemSource[], system: TenseSystem): InflectedForm[] {
   const [primaryForms = [], ...otherDeclensions] = sources.flatMap((source) =>
-    declineVariants(source, { ...system, mood: 'participle' }),
+    declineVariants(source, { mood: 'participle', ...system }),
   );
+  if (otherDeclensions.length === 0) return primaryForms;
   return primaryForms.map((form, index) => {
     const variants = [form, ...otherDeclensions.flatMap((forms) => forms[index] ?? [])];
     const [, ...alternatives] = new Set(
@@ -109,15 +113,6 @@ function listParticipleForms(sources: SystemSource[], system: TenseSystem): Infl
     );
     return { ...form, alternatives };
   });
-}
-
-function getFiniteFeatures(
-  system: TenseSystem,
-  { tableName, number, person }: FiniteCell,
-): Features {
-  if (tableName !== 'past') return { ...system, mood: tableName, person, number };
-  const tense = PAST_TENSES[system.tense] ?? system.tense;
-  return { ...system, tense, mood: 'indicative', person, number };
 }
 
 /**
@@ -130,15 +125,15 @@ export function conjugateSystem(verbs: Verb[], systemCode: SystemCode): Inflecte
   const participleForms = listParticipleForms(sources, system);
   const forms: InflectedForm[] = [];
 
-  for (const cell of FINITE_CELLS) {
+  for (const cell of FINITE_CELLS[systemCode]) {
     const simpleSpellings = sources.flatMap((source) => spellFiniteCell(source, cell));
     const isPeriphrastic = simpleSpellings.length === 0 && systemCode === 'perf.mp';
     const spellings = isPeriphrastic ? spellPeriphrasis(participleForms, cell) : simpleSpellings;
-    if (spellings.length > 0) forms.push(createForm(getFiniteFeatures(system, cell), spellings));
+    if (spellings.length > 0) forms.push(createForm(cell.features, spellings));
   }
 
   const infinitives = sources.flatMap(spellInfinitive);
   if (infinitives.length > 0)
-    forms.push(createForm({ ...system, mood: 'infinitive' }, infinitives));
+    forms.push(createForm({ mood: 'infinitive', ...system }, infinitives));
   return [...forms, ...participleForms];
 }

@@ -19,12 +19,6 @@ export const FINITE_TABLE_NAMES = [
 ] as const;
 export type FiniteTableName = (typeof FINITE_TABLE_NAMES)[number];
 
-export interface FiniteCell {
-  tableName: FiniteTableName;
-  number: GrammaticalNumber;
-  person: Person;
-}
-
 export interface Participle {
   /** The text between the tense stem and the suffix, such as the ο of λυόμενος. */
   prefix?: string;

@@ -47,7 +47,8 @@ export const FUTURE_FORMATIONS: Formation[] = [
 export const AORIST_FORMATIONS: Formation[] = [
   { active: 'ηκα', middle: 'εμην', stemEnd: 'ε', endings: { active: root.EPSILON_ROOT_ACTIVE, middle: root.EPSILON_ROOT_MIDDLE } },
   { active: 'ωκα', middle: 'ομην', stemEnd: 'ο', endings: { active: root.OMICRON_ROOT_ACTIVE, middle: root.OMICRON_ROOT_MIDDLE } },
-  { active: 'ην',  middle: 'αμην', stemEnd: 'α', endings: { active: root.ETA_ROOT_ACTIVE, middle: root.ALPHA_ROOT_MIDDLE } },
+  {                middle: 'αμην', stemEnd: 'α', endings: { middle: root.ALPHA_ROOT_MIDDLE } },
+  { active: 'ην',                  stemEnd: 'α', endings: { active: root.ETA_ROOT_ACTIVE } },
   { active: 'ην',                  stemEnd: 'ε', endings: { active: SECOND_AORIST_PASSIVE } },
   { active: 'ᾱν',                  stemEnd: 'α', endings: { active: root.ALPHA_ROOT_ACTIVE } },
   { active: 'ων',                  stemEnd: 'ο', endings: { active: root.OMEGA_ROOT_ACTIVE } },

@@ -15,6 +15,8 @@ import { SYSTEM_CODES } from './systems';
 import { readSlotShares } from './weights';
 
 const COMMON_COUNTS: CommonCounts = [36, 18, 8];
+/** Few forms of an impersonal verb are frequent, whatever its rank. */
+const IMPERSONAL_COMMON_COUNTS: CommonCounts = [8, 6, 4];
 
 /** A system in use and its number of Attic tokens, such as "aor.pass=12". */
 const systemSchema = z
@@ -53,7 +55,7 @@ export function readAncientVerbs(): AncientEntry[] {
       return generateVerbParadigm(
         { headword, verbs, systems, isImpersonal },
         slotShares,
-        getCommonCount(COMMON_COUNTS, rank),
+        getCommonCount(isImpersonal ? IMPERSONAL_COMMON_COUNTS : COMMON_COUNTS, rank),
       );
     };
     return {

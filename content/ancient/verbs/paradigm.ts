@@ -17,7 +17,7 @@ export interface VerbLemma {
 /** The principal parts in dictionary order. Each comes from the first of its systems in use. */
 const PRINCIPAL_PART_SYSTEMS: SystemCode[][] = [
   ['pres.act', 'pres.mp'],
-  ['fut.act', 'fut.mid'],
+  ['fut.act', 'fut.mid', 'fut.pass'],
   ['aor.act', 'aor.mid'],
   ['aor2.act', 'aor2.mid'],
   ['perf.act'],
@@ -30,7 +30,8 @@ const PRINCIPAL_PART_SYSTEMS: SystemCode[][] = [
 /** An impersonal verb has the third person singular, the infinitive and the neuter participle. */
 function isImpersonalForm({ features }: InflectedForm): boolean {
   if (features.mood === 'infinitive') return true;
-  if (features.mood === 'participle') return features.gender === 'n';
+  if (features.mood === 'participle')
+    return features.gender === 'n' && features.case !== 'vocative';
   return features.person === 'third' && features.number === 'singular';
 }
 

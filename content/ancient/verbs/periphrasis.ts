@@ -1,7 +1,8 @@
 import type { InflectedForm } from '@/content/types';
 
 import { splitVariants } from '../nominals/caseTable';
-import { type Conjugation, type FiniteCell } from './conjugation';
+import type { Conjugation } from './conjugation';
+import type { FiniteCell } from './systems';
 
 /** The forms of εἰμί that complete the perfect middle (Smyth 405, 599). */
 // prettier-ignore

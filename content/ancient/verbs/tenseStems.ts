@@ -1,7 +1,7 @@
 import { splitVariants } from '../nominals/caseTable';
 import { removeAccent } from '../phonology/accent';
 import { addAugment, removeAugment } from './augment';
-import { type Conjugation, type VoicePair } from './conjugation';
+import type { Conjugation, VoicePair } from './conjugation';
 import {
   AORIST_FORMATIONS,
   AORIST_PASSIVE_FORMATIONS,

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { COMMON_COLUMNS, readTable } from '@/content/lexicon/readTable';
 import type { InflectedForm } from '@/content/types';
+import type { Features } from '@/lib/grammar/features';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
 
 import { LEXICON_DIRECTORY } from './baseVerbs';
@@ -30,6 +31,12 @@ export function readSlotShares(): SlotShares {
   return new Map(rows.map(({ slot, perMillion }) => [slot, perMillion / 1e6]));
 }
 
+/** A second aorist or perfect has the shares of the first, because the corpus tags them alike. */
+function getSlotShare(features: Features, slotShares: SlotShares): number {
+  const slotCode = getSlotCode(features.variant ? { ...features, variant: undefined } : features);
+  return slotShares.get(slotCode) ?? UNATTESTED_SLOT_SHARE;
+}
+
 /**
  * Estimates the token count of each form, by dividing the tokens of its system according to
  * `slotShares`. The prior gives a rare verb the usual mix of tenses.
@@ -40,10 +47,10 @@ export function estimateWeights(
 ): Map<InflectedForm, number> {
   const weights = new Map<InflectedForm, number>();
   for (const { tokenCount, forms } of systems) {
-    const formShares = forms.map((form) => {
-      const slotCode = getSlotCode({ ...form.features, variant: undefined });
-      return { form, share: slotShares.get(slotCode) ?? UNATTESTED_SLOT_SHARE };
-    });
+    const formShares = forms.map((form) => ({
+      form,
+      share: getSlotShare(form.features, slotShares),
+    }));
     const systemShare = formShares.reduce((sum, { share }) => sum + share, 0);
     for (const { form, share } of formShares) {
       weights.set(form, share * (tokenCount / systemShare + PRIOR_TOKEN_COUNT));

@@ -1,3 +1,5 @@
+%YAML 1.1
+---
 # The forms that the rules do not give, by base verb (a row of verbPrincipalParts.tsv) and tense
 # system. Each cell replaces the regular one, in the verb and in its compounds.
 #
@@ -51,7 +53,7 @@
     participles: [{ stem: ἰ, type: ών }]
 
 φημί: # Smyth 783
-  pres.act:
+  pres.act: &assert
     indicative:
       singular: { first: φη-μί, second: 'φῄς / φής', third: φη-σί(ν) }
       plural: { first: φα-μέν, second: φα-τέ, third: φᾱ-σί(ν) }
@@ -70,6 +72,11 @@
       plural: { second: φα-τε, third: φα-ντων }
     infinitive: φά-ναι
     participles: [{ stem: φασκ, type: ων }, { stem: φ, type: άς }]
+
+φημί2: # Compounds do not borrow the participle of φάσκω
+  pres.act:
+    <<: *assert
+    participles: [{ stem: φ, type: άς }]
 
 ἠμί: # Smyth 792
   pres.act:
@@ -324,6 +331,15 @@
     infinitive: ἐοικ-έναι / εἰκ-έναι
     participles: [{ stem: ἐοικ, type: ώς }, { stem: εἰκ, type: ώς }]
 
+γίγνομαι: # Smyth 704 b
+  perf.act:
+    participles: [{ stem: γεγον, type: ώς }, { stem: γεγ, type: αώς }]
+
+χράω2: # ἀπόχρη
+  pres.act:
+    indicative:
+      singular: { third: χρ-ή }
+
 κράζω: # Smyth 704 e
   perf.act:
     imperative:
@@ -344,13 +360,15 @@
     imperative:
       singular: { second: λαβ-έ }
 
-ὁράω:
+ὁράω: &see
   aor.act:
     imperative:
       singular: { second: 'ἰδ-έ / ἰδ-ε' }
   fut.mid:
     indicative:
       singular: { second: 'ὄψ-ει / ὄψ-ῃ' }
+
+ὁράω2: *see
 
 εἶπον: # Attic has α in the second persons (Smyth 549)
   aor.act: &say

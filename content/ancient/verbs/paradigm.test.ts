@@ -1,0 +1,53 @@
+import { generateVerbParadigm } from './paradigm';
+import { deriveRegularParts } from './regularVerbs';
+
+const SLOT_SHARES = new Map([
+  ['pres.inf.act', 0.2],
+  ['aor.inf.act', 0.1],
+]);
+
+function createLemma(tokenCounts, isImpersonal = false) {
+  return {
+    headword: 'παιδεύω',
+    verbs: [{ preverbs: [], parts: deriveRegularParts('παιδεύω') }],
+    systems: Object.entries(tokenCounts).map(([code, tokenCount]) => ({ code, tokenCount })),
+    isImpersonal,
+  };
+}
+
+describe('generateVerbParadigm', () => {
+  it('lists the principal parts of the systems in use', () => {
+    const lemma = createLemma({ 'pres.act': 0, 'fut.mid': 0, 'aor.act': 0, 'aor.mid': 0 });
+
+    expect(generateVerbParadigm(lemma, SLOT_SHARES, 1).principalParts).toEqual([
+      'παιδεύω',
+      'παιδεύσομαι',
+      'ἐπαίδευσα',
+    ]);
+  });
+
+  it('makes the most frequent forms and the principal parts common', () => {
+    const { forms } = generateVerbParadigm(
+      createLemma({ 'pres.act': 1, 'aor.act': 50 }),
+      SLOT_SHARES,
+      1,
+    );
+
+    expect(forms.filter((form) => form.isCommon)).toMatchObject([
+      { text: 'παιδεῦσαι' },
+      { text: 'ἐπαίδευσα' },
+    ]);
+  });
+
+  it('cites an impersonal verb by its third person', () => {
+    const { forms } = generateVerbParadigm(createLemma({ 'pres.act': 1 }, true), SLOT_SHARES, 1);
+
+    expect(forms.filter((form) => form.isCitation)).toMatchObject([{ text: 'παιδεύει' }]);
+  });
+
+  it('rejects a system without a principal part', () => {
+    expect(() => generateVerbParadigm(createLemma({ 'aor2.act': 0 }), SLOT_SHARES, 1)).toThrow(
+      'system "aor2.act" has no principal part',
+    );
+  });
+});

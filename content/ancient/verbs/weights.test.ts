@@ -1,0 +1,25 @@
+import { estimateWeights } from './weights';
+
+const INFINITIVE = { features: { tense: 'aorist', mood: 'infinitive' } };
+const PARTICIPLE = { features: { tense: 'aorist', mood: 'participle' } };
+const SLOT_SHARES = new Map([
+  ['aor.inf', 0.375],
+  ['aor.ptcp', 0.125],
+]);
+
+describe('estimateWeights', () => {
+  it('divides the tokens of a system by the slot shares, and adds the prior', () => {
+    const weights = estimateWeights(
+      [{ tokenCount: 100, forms: [INFINITIVE, PARTICIPLE] }],
+      SLOT_SHARES,
+    );
+
+    expect([...weights.values()]).toEqual([78.75, 26.25]);
+  });
+
+  it('gives a second aorist the share of the first', () => {
+    const form = { features: { ...INFINITIVE.features, variant: 'secondAorist' } };
+
+    expect(estimateWeights([{ tokenCount: 0, forms: [form] }], SLOT_SHARES).get(form)).toBe(3.75);
+  });
+});

@@ -49,7 +49,7 @@ export const FormCell = memo(function FormCell({
 });
 
 const useStyles = createStylesHook((colors) => ({
-  // The column's width includes the right padding. Leaving it unset means that no form can wrap.
+  // No right padding is set: the column's spare width serves as one, and cannot wrap the form.
   cell: {
     paddingLeft: CELL_PADDING,
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import { useFittedGreekStyle } from '@/components/ui/useFittedGreekStyle';
 import { QUEUE_COLORS, type ColorName } from '@/constants/colors';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSetting } from '@/hooks/useSettings';
 import { capitalizeText, describeFeatures } from '@/lib/grammar/labels';
 import { describeCardHistory, describeCardState } from '@/lib/grid/cardText';
@@ -31,7 +32,8 @@ interface FormDetailsProps {
 /** The gloss, parse, alternatives and card state of the selected form. */
 export function FormDetails({ form, card, isSuspended, now }: FormDetailsProps): ReactNode {
   const weights = useSetting('weights');
-  const formStyle = useFittedGreekStyle(form.text, 'title', 2 * GUTTER);
+  const variant = useIsShortWindow() ? 'list' : 'title';
+  const formStyle = useFittedGreekStyle(form.text, variant, 2 * GUTTER);
   const stateText = describeCardState(card, isSuspended, now);
 
   // VoiceOver's focus stays on the cell, far from these details.
@@ -40,7 +42,7 @@ export function FormDetails({ form, card, isSuspended, now }: FormDetailsProps):
   return (
     <View style={styles.details}>
       <View style={styles.header}>
-        <FormText form={form} variant="title" style={[formStyle, styles.headerText]} />
+        <FormText form={form} variant={variant} style={[formStyle, styles.headerText]} />
         <ThemedText
           variant="captionEmphasis"
           color={isSuspended ? 'textSecondary' : STATE_COLORS[card.state]}

@@ -24,7 +24,7 @@ export function StageLegend({ isSuspended }: { isSuspended: boolean }): ReactNod
         ))}
       </View>
       <ThemedText variant="caption" color="textSecondary" align="center">
-        {isSuspended && 'These cards are suspended. '}Tap a form for its meaning and card.
+        {isSuspended ? 'These cards are suspended.' : 'Tap a form for its meaning and card.'}
       </ThemedText>
     </View>
   );

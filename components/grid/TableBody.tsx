@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useState, type ReactNode } from 'react';
+import { Fragment, memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -16,6 +16,7 @@ import {
   CELL_PADDING,
   getOffsetShowingSpan,
   STAGE_MARK_SIZE,
+  type ColumnOffsets,
   type GridLayout,
   type Span,
   type TableLayout,
@@ -25,36 +26,47 @@ interface TableBodyProps {
   layout: GridLayout;
   table: TableLayout;
   /** Receives the horizontal scroll offset, and keeps it while the body is unmounted. */
-  scrollX: SharedValue<number>;
+  columnOffsets: SharedValue<ColumnOffsets>;
   /** The column to scroll into view, if the selected cell is in this table. */
   selectedColumn: Span | null;
   renderCell: (form: Form, width: number) => ReactNode;
 }
 
 /** The row labels and group titles, with the cells scrolling horizontally above them. */
-export function TableBody({
+export const TableBody = memo(function TableBody({
   layout,
   table,
-  scrollX,
+  columnOffsets,
   selectedColumn,
   renderCell,
 }: TableBodyProps): ReactNode {
   const styles = useStyles();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const [isLaidOut, setIsLaidOut] = useState(false);
   const isMotionReduced = useReducedMotion();
   const { rowHeight, groupTitleHeight } = layout;
-  const { viewportWidth, rowLabelWidth } = table;
+  const { title: tableTitle, viewportWidth, rowLabelWidth } = table;
+  const handleScroll = useAnimatedScrollHandler((event) => {
+    columnOffsets.set({ ...columnOffsets.get(), [tableTitle]: event.contentOffset.x });
+  });
 
   useEffect(() => {
     if (!isLaidOut || selectedColumn === null) return;
-    const x = getOffsetShowingSpan(selectedColumn, scrollX.get(), viewportWidth);
+    const offset = columnOffsets.get()[tableTitle] ?? 0;
+    const x = getOffsetShowingSpan(selectedColumn, offset, viewportWidth);
     scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [isLaidOut, selectedColumn, viewportWidth, isMotionReduced, scrollRef, scrollX]);
+  }, [
+    isLaidOut,
+    selectedColumn,
+    viewportWidth,
+    isMotionReduced,
+    scrollRef,
+    columnOffsets,
+    tableTitle,
+  ]);
 
   function restoreOffset(): void {
-    scrollRef.current?.scrollTo({ x: scrollX.get(), animated: false });
+    scrollRef.current?.scrollTo({ x: columnOffsets.get()[tableTitle] ?? 0, animated: false });
     setIsLaidOut(true);
   }
 
@@ -109,7 +121,7 @@ export function TableBody({
       </Animated.ScrollView>
     </View>
   );
-}
+});
 
 function EmptyCell({ width }: { width: number }): ReactNode {
   const styles = useStyles();

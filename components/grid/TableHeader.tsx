@@ -6,25 +6,49 @@ import { CORNER, GUTTER, SPACE } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
 
 import { GridLabel } from './GridLabel';
-import { CELL_PADDING, TABLE_GAP, type GridLayout, type TableLayout } from './gridLayout';
+import {
+  CELL_PADDING,
+  TABLE_GAP,
+  type ColumnOffsets,
+  type GridLayout,
+  type TableLayout,
+} from './gridLayout';
 
 interface TableHeaderProps {
   layout: GridLayout;
   table: TableLayout;
-  /** The horizontal scroll offset of the table's body. */
-  scrollX: SharedValue<number>;
+  columnOffsets: SharedValue<ColumnOffsets>;
 }
 
-/** A table's title and column labels. VoiceOver skips the labels, since each cell has its parse. */
-export function TableHeader({ layout, table, scrollX }: TableHeaderProps): ReactNode {
+/**
+ * A table's title and column labels, with a bar that shows which part of a wide table is in view.
+ * VoiceOver skips the labels, since each cell has its parse.
+ */
+export function TableHeader({ layout, table, columnOffsets }: TableHeaderProps): ReactNode {
   const styles = useStyles();
-  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+  const { title } = table;
+  const visibleFraction = table.viewportWidth / table.scrollWidth;
+  const scrollStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -(columnOffsets.get()[title] ?? 0) }],
+  }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (columnOffsets.get()[title] ?? 0) * visibleFraction }],
+  }));
   return (
     <View style={[styles.backdrop, { height: layout.headerHeight }]}>
       <View style={[styles.header, layout.isInset && styles.insetHeader]}>
         <GridLabel role="heading" variant="bodyEmphasis" color="textPrimary" style={styles.title}>
-          {table.title}
+          {title}
         </GridLabel>
+        {table.isScrollable && (
+          <Animated.View
+            style={[
+              styles.thumb,
+              { left: table.rowLabelWidth, width: table.viewportWidth * visibleFraction },
+              thumbStyle,
+            ]}
+          />
+        )}
         <View aria-hidden style={[styles.viewport, { marginLeft: table.rowLabelWidth }]}>
           <Animated.View style={[styles.columns, scrollStyle]}>
             {table.columnLabels.map((label, columnIndex) => (
@@ -43,6 +67,7 @@ const useStyles = createStylesHook((colors) => ({
   backdrop: { paddingTop: TABLE_GAP, backgroundColor: colors.background },
   header: {
     flex: 1,
+    overflow: 'hidden',
     paddingVertical: SPACE.sm,
     justifyContent: 'space-between',
     borderTopWidth: 1,
@@ -56,6 +81,13 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: CORNER.panel,
   },
   title: { paddingHorizontal: GUTTER, paddingTop: 2 },
+  thumb: {
+    position: 'absolute',
+    bottom: 0,
+    height: 3,
+    borderRadius: CORNER.pill,
+    backgroundColor: colors.textTertiary,
+  },
   viewport: { overflow: 'hidden' },
   columns: { flexDirection: 'row' },
   column: { paddingLeft: CELL_PADDING },

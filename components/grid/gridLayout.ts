@@ -4,11 +4,11 @@ import { estimateGreekWidth } from '@/lib/grid/greekTextWidth';
 import type { GridTable } from '@/lib/grid/gridTables';
 
 export const TABLE_GAP = SPACE.md;
-export const CELL_PADDING = SPACE.sm;
+export const CELL_PADDING = 10;
 export const STAGE_MARK_SIZE = 9;
 export const STAGE_MARK_GAP = 5;
 
-const CELL_INSET = 2 * CELL_PADDING + STAGE_MARK_SIZE + STAGE_MARK_GAP;
+const CELL_INSET = CELL_PADDING + STAGE_MARK_SIZE + STAGE_MARK_GAP + SPACE.sm;
 /** The gutters and side borders of a table that is shown as a card. */
 const CARD_INSET = 2 * (GUTTER + 1);
 /** An upper estimate of a label's width in em: its capital, and the mean of its other letters. */
@@ -28,6 +28,8 @@ export interface TableLayout extends GridTable {
   columnWidths: number[];
   /** The width beside the row labels, in which the columns scroll. */
   viewportWidth: number;
+  /** The sum of `columnWidths`. */
+  scrollWidth: number;
   isScrollable: boolean;
 }
 
@@ -38,6 +40,9 @@ export interface CellPosition {
   /** From the top of the grid. */
   y: Span;
 }
+
+/** The horizontal scroll offset of each table that has one, by title. */
+export type ColumnOffsets = Record<string, number>;
 
 interface Heights {
   headerHeight: number;
@@ -88,6 +93,7 @@ export function computeGridLayout(
       bodyHeight,
       viewportWidth,
       columnWidths: table.columnWidths.map((width) => width + extraWidth),
+      scrollWidth: viewportWidth - Math.min(0, spareWidth),
       isScrollable: spareWidth < 0,
     });
     top += heights.headerHeight + bodyHeight;
@@ -151,7 +157,7 @@ function computeMinimumWidths(
   const rows = table.groups.flatMap((group) => group.rows);
   const rowLabelWidths = rows
     .filter((row) => row.label !== '')
-    .map((row) => GUTTER + estimateLabelWidth(row.label, labelScale) + SPACE.xs);
+    .map((row) => GUTTER + estimateLabelWidth(row.label, labelScale) + SPACE.sm);
   const fontSize = GREEK_STYLES.grid.fontSize * formScale;
   return {
     // Without row labels, this aligns the first column with the table's title.
@@ -159,7 +165,7 @@ function computeMinimumWidths(
     columnWidths: table.columnLabels.map((label, columnIndex) => {
       const texts = rows.map((row) => row.cells[columnIndex]?.text ?? '');
       return Math.max(
-        estimateLabelWidth(label, labelScale) + 2 * CELL_PADDING,
+        estimateLabelWidth(label, labelScale) + CELL_PADDING + SPACE.xs,
         ...texts.map((text) => estimateGreekWidth(text, fontSize) + CELL_INSET),
       );
     }),

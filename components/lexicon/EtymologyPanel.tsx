@@ -31,7 +31,7 @@ export function EtymologyPanel({ etymology, counterparts }: EtymologyPanelProps)
       <Divider />
       <Row
         title={<GreekText variant="list">{headword}</GreekText>}
-        subtitle={`In ${LANGUAGE_LABELS[language].full}${gloss ? ` · “${gloss}”` : ''}`}
+        subtitle={`In ${LANGUAGE_LABELS[language].full} · “${gloss}”`}
         onPress={() => router.push(getLemmaRoute(lemmaId))}
       />
     </Fragment>

@@ -41,4 +41,6 @@ export function SearchResultRow({ result, query }: SearchResultRowProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ line: { lineHeight: GREEK_STYLES.caption.lineHeight } });
+const styles = StyleSheet.create({
+  line: { paddingBottom: 2, lineHeight: GREEK_STYLES.caption.lineHeight },
+});

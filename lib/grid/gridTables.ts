@@ -41,6 +41,8 @@ interface Partition {
 }
 
 const SECTION_FEATURES: FeatureName[] = ['tense', 'degree', 'variant'];
+/** Names a chip only. The tables of the positive degree are plainly "Singular" and "Plural". */
+const POSITIVE_SECTION = 'Positive';
 
 /** Arranges the forms of one inflected lemma in grammar order, with no empty row or column. */
 export function createGridTables(forms: Form[]): GridTable[] {
@@ -57,7 +59,7 @@ export function createGridTables(forms: Form[]): GridTable[] {
 
 function getSectionWords({ tense, degree, variant }: Features, lemmaForms: Form[]): string[] {
   if (tense) return [variant ? 'second' : '', FEATURE_LABELS.tense[tense]];
-  if (lemmaForms.some((form) => form.features.degree)) return [degree ?? 'positive'];
+  if (lemmaForms.some((form) => form.features.degree)) return [degree ?? POSITIVE_SECTION];
   if (lemmaForms.some((form) => form.features.variant)) return [variant ? 'weak' : 'strong'];
   return [];
 }
@@ -66,8 +68,22 @@ function createTable(section: string, table: Partition, shape: TableShape): Grid
   const columns = partitionForms(table.forms, shape.column);
   const groups = partitionForms(table.forms, shape.group);
   const hasGroupTitles = groups.length > 1;
+  if (hasGroupTitles && partitionForms(table.forms, shape.row).length === 1) {
+    // A tense with one voice names it in the title, and has a row per mood instead of a group.
+    const tableFeatures = [...shape.table, ...shape.row];
+    return createTable(section, table, {
+      ...shape,
+      table: tableFeatures,
+      group: [],
+      row: shape.group,
+    });
+  }
+
   const titleFeatures = hasGroupTitles ? shape.table : [...shape.table, ...shape.group];
-  const titleWords = [section, ...listLabels(table.features, titleFeatures)];
+  const titleWords = [
+    section === POSITIVE_SECTION ? '' : section,
+    ...listLabels(table.features, titleFeatures),
+  ];
   if (shape === TABLE_SHAPES.nominal) titleWords.push(table.features.gender ? 'noun' : 'forms');
 
   return {

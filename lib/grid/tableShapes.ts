@@ -35,6 +35,14 @@ export function getTableShape({ deck, features }: Form): TableShape {
 /** Row labels stay on screen while the columns scroll, so the long ones are abbreviated. */
 const ROW_LABELS: FeatureTable = {
   ...FEATURE_LABELS,
+  mood: {
+    ...FEATURE_LABELS.mood,
+    indicative: 'indic.',
+    subjunctive: 'subj.',
+    optative: 'opt.',
+    conditional: 'cond.',
+    imperative: 'imper.',
+  },
   voice: { ...FEATURE_LABELS.voice, mediopassive: 'mid./pass.' },
   case: {
     nominative: 'nom.',

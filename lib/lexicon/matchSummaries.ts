@@ -1,4 +1,9 @@
-import { FEATURE_NAMES, type FeatureName, type Features } from '@/lib/grammar/features';
+import {
+  FEATURE_NAMES,
+  FEATURE_VALUES,
+  type FeatureName,
+  type Features,
+} from '@/lib/grammar/features';
 import { describeFeatures } from '@/lib/grammar/labels';
 import { createSearchKey } from '@/lib/greek/searchKey';
 
@@ -13,7 +18,7 @@ export interface MatchSummary {
 }
 
 /** Parses read well as one phrase if they differ only within one of these sets. */
-const MERGEABLE_FEATURE_SETS: FeatureName[][] = [['person', 'number'], ['case'], ['gender']];
+const MERGEABLE_FEATURE_SETS: FeatureName[][] = [['number', 'person'], ['case'], ['gender']];
 
 const GREEK_WORD_PATTERN = /[α-ω]+/g;
 
@@ -36,7 +41,7 @@ export function summarizeMatches(lemma: Lemma, forms: MatchedForm[]): MatchSumma
   }
   return groups.map(({ text, parses }) => ({
     text,
-    parse: mergePhrases(parses.map(describeFeatures)),
+    parse: mergePhrases(parses.sort(compareParses).map(describeFeatures)),
   }));
 }
 
@@ -55,6 +60,16 @@ function canMergeParse(parses: Features[], parse: Features): boolean {
   return MERGEABLE_FEATURE_SETS.some((names) =>
     differingNames.every((name) => names.includes(name)),
   );
+}
+
+/** Orders the parses of one summary as a grammar lists them. */
+function compareParses(first: Features, second: Features): number {
+  const name = MERGEABLE_FEATURE_SETS.flat().find(
+    (candidate) => first[candidate] !== second[candidate],
+  );
+  if (name === undefined) return 0;
+  const values: readonly (string | undefined)[] = FEATURE_VALUES[name];
+  return values.indexOf(first[name]) - values.indexOf(second[name]);
 }
 
 /** Writes the shared first and last words once: "nominative, accusative or vocative plural". */

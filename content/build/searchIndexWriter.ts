@@ -4,7 +4,7 @@ import type { Language } from '@/lib/grammar/categories';
 import { createSearchKey } from '@/lib/greek/searchKey';
 import { getMainWord } from '@/lib/lexicon/searchMainWord';
 
-import { splitSenses } from '../glosses/glossColumns';
+import { removeGovernedCases, splitSenses } from '../glosses/glossColumns';
 import type { InflectedForm, LexiconEntry } from '../types';
 import { KeyRegistry } from './keyRegistry';
 import type { RankedLemma } from './rankedLemmas';
@@ -21,7 +21,7 @@ interface SplitKey {
 
 function listTerms({ headword, alternativeHeadwords, gloss }: LexiconEntry): Set<string> {
   const headwords = [headword, ...alternativeHeadwords];
-  const senses = splitSenses(gloss.replace(/[()!?]/g, ''));
+  const senses = splitSenses(removeGovernedCases(gloss).replace(/[()!?]/g, ''));
   const glossWords = senses
     .flatMap((sense) => sense.split(/[ -]/))
     .filter((word) => word !== '' && !GLOSS_STOP_WORDS.includes(word));

@@ -30,6 +30,12 @@ describe('links', () => {
     });
   });
 
+  it('omits the governed cases from the gloss of a linked preposition', () => {
+    const preposition = createEntry('grc-meta', 'μετά', 'with (+ gen.), after (+ acc.)');
+
+    expect(resolveFirstTerm('from μετά', [preposition]).gloss).toBe('with, after');
+  });
+
   it('chooses a homograph by the gloss of the term', () => {
     expect(resolveFirstTerm('from δέω (lack)', [BIND, LACK]).lemmaId).toBe('grc-deo-2');
   });

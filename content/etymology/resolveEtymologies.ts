@@ -7,6 +7,7 @@ import type {
 } from '@/lib/lexicon/etymology';
 
 import { measureGlossOverlap } from '../dictionaries/glossOverlap';
+import { removeGovernedCases } from '../glosses/glossColumns';
 import type { LexiconEntry } from '../types';
 import { DEFAULT_LANGUAGE_CODES, LANGUAGE_NAMES, LEXICON_LANGUAGES } from './languages';
 import { parseEtymology, type ParsedStep, type ParsedTerm } from './parseEtymology';
@@ -65,7 +66,7 @@ function resolveChain(
     return {
       languageName: namesLanguage ? LANGUAGE_NAMES[term.languageCode] : undefined,
       word: term.word,
-      gloss: term.gloss ?? linkedEntry?.gloss,
+      gloss: term.gloss ?? (linkedEntry && removeGovernedCases(linkedEntry.gloss)),
       lemmaId: linkedEntry?.id,
     };
   }

@@ -521,6 +521,7 @@ pronounNumbers:
   such as this: [such as this, such as these]
   that: [that, those]
   the very one who: [the very one who, the very ones who]
+  the very thing that: [the very thing that, the very things that]
   this: [this, these]
   this here: [this here, these here]
   thousand: [a thousand, a thousand]

@@ -13,6 +13,11 @@ export function getFirstSense(gloss: string): string {
   return splitSenses(gloss)[0] ?? gloss;
 }
 
+/** Returns `gloss` without the cases that a preposition governs, such as " (+ gen.)". */
+export function removeGovernedCases(gloss: string): string {
+  return gloss.replace(/ \(\+ [^)]+\)/g, '');
+}
+
 export function parseUsage(usage: string): UsageFlag[] {
   return usage
     .split(' ')

@@ -10,6 +10,7 @@ const GENDER_SERIES: Record<Gender, string>[] = [
   { m: 'he', f: 'she', n: 'it' },
   { m: 'himself', f: 'herself', n: 'itself' },
   { m: 'who', f: 'who', n: 'which' },
+  { m: 'the very one who', f: 'the very one who', n: 'the very thing that' },
   { m: 'whoever', f: 'whoever', n: 'whatever' },
   { m: 'someone', f: 'someone', n: 'something' },
   { m: 'anyone', f: 'anyone', n: 'anything' },
@@ -58,7 +59,7 @@ export function derivePronounInflections(gloss: string): PronounInflections {
   const sense = getFirstSense(gloss);
   const series = GENDER_SERIES_BY_GLOSS[gloss] ?? GENDER_SERIES.find(({ m }) => m === sense);
   const inflectGenders = (number: GrammaticalNumber): Record<Gender, PronounForms> => ({
-    m: inflectPronoun(sense, number),
+    m: inflectPronoun(series?.m ?? sense, number),
     f: inflectPronoun(series?.f ?? sense, number),
     n: inflectPronoun(series?.n ?? sense, number),
   });

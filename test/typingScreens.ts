@@ -6,7 +6,7 @@ import { Grade } from '@/lib/scheduling/card';
 import { advanceTime, launchApp, pressButton } from './screens';
 import { createTestDevice, gradeForms } from './testDevice';
 
-/** Starts a session in typing mode whose only cards are `formIds`, all overdue. */
+/** Starts a session whose only cards are `formIds`, in typing mode unless `settings` has a mode. */
 export async function startTypingSession(formIds, settings = {}) {
   const activeLang = parseFormId(formIds[0]).language;
   const device = await createTestDevice({ activeLang, mode: 'type', newPerDay: 0, ...settings });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readLexicon } from '@/content/lexicon/readLexicon';
 import { LANGUAGES } from '@/lib/grammar/categories';

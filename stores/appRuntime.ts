@@ -37,5 +37,7 @@ export function createAppRuntime(services: Services): AppRuntime {
 
 /** The visible screen reads its data again at once, and the others when they are next shown. */
 export function invalidateUserQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: [USER_QUERY_KEY] });
+  const filters = { queryKey: [USER_QUERY_KEY] };
+  // invalidateQueries does not restart a query's first read, which may have begun before the commit.
+  void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
 }

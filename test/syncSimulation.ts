@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FakeICloudAccount } from '@/dev/fakes/fakeICloudAccount';
 import { saveReview, undoReview } from '@/lib/cards/reviews';

@@ -24,7 +24,7 @@ export interface SyncStatus {
 
 const OFF_FOOTNOTES = {
   signedOut:
-    'Your progress is saved on this device. To sync it, sign in to iCloud in system settings and allow Deltos to use it.',
+    'Your progress is saved on this device. To sync it, turn on iCloud for Deltos in system settings.',
   dataDeleted:
     'Your Deltos data was deleted from iCloud. Your progress is saved on this device, and Sync now uploads it again.',
 };

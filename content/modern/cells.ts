@@ -24,7 +24,10 @@ export function selectCells(cells: Cell[], selector: Features): Cell[] {
 }
 
 export function addFeatures(cells: Cell[], features: Features): Cell[] {
-  return cells.map((cell) => ({ ...cell, features: { ...cell.features, ...features } }));
+  return cells.map((cell) => ({
+    features: Object.assign({}, cell.features, features),
+    spellings: cell.spellings,
+  }));
 }
 
 /** Replaces the spellings of every cell that the features of an override select. */

@@ -48,7 +48,10 @@ const INFLECTED_ROW = UNINFLECTED_ROW.extend({
 });
 
 const NOMINAL_ROW = INFLECTED_ROW.extend({
-  stress: defineListColumn((text) => parseName(text, ['fixed', 'penult', 'final']), 'fixed'),
+  stress: defineListColumn(
+    (text) => parseName(text, ['fixed', 'penult', 'final'] as const),
+    'fixed',
+  ),
 });
 
 export const NOUN_ROW = NOMINAL_ROW.extend({

@@ -8,26 +8,6 @@ const MASCULINE_WITH_FINAL_NU: Declension = {
   plural: { nominative: ['οι'], genitive: ['ων'], accusative: ['ους'], vocative: ['οι'] },
 };
 
-const FEMININE_IN_IA: Declension = {
-  singular: { nominative: ['ι̯ά'], genitive: ['ι̯άς'], accusative: ['ι̯ά'], vocative: ['ι̯ά'] },
-  plural: { nominative: ['ι̯ές'], genitive: ['ι̯ών'], accusative: ['ι̯ές'], vocative: ['ι̯ές'] },
-};
-
-const FEMININE_IN_OUSA: Declension = {
-  singular: {
-    nominative: ['ουσα'],
-    genitive: ['ουσας', 'ούσης'],
-    accusative: ['ουσα'],
-    vocative: ['ουσα'],
-  },
-  plural: {
-    nominative: ['ουσες'],
-    genitive: ['ουσών'],
-    accusative: ['ουσες'],
-    vocative: ['ουσες'],
-  },
-};
-
 /** A class is named after its nominative singular endings. Pronouns and numerals use them too. */
 export const ADJECTIVE_DECLENSIONS = {
   // καλός; όμορφος, όμορφου
@@ -75,7 +55,10 @@ export const ADJECTIVE_DECLENSIONS = {
       singular: { nominative: ['ύς'], genitive: ['ι̯ού', 'ύ'], accusative: ['ύ'], vocative: ['ύ'] },
       plural: { nominative: ['ι̯οί'], genitive: ['ι̯ών'], accusative: ['ι̯ούς'], vocative: ['ι̯οί'] },
     },
-    f: FEMININE_IN_IA,
+    f: {
+      singular: { nominative: ['ι̯ά'], genitive: ['ι̯άς'], accusative: ['ι̯ά'], vocative: ['ι̯ά'] },
+      plural: { nominative: ['ι̯ές'], genitive: ['ι̯ών'], accusative: ['ι̯ές'], vocative: ['ι̯ές'] },
+    },
     n: {
       singular: { nominative: ['ύ'], genitive: ['ι̯ού', 'ύ'], accusative: ['ύ'], vocative: ['ύ'] },
       plural: { nominative: ['ι̯ά'], genitive: ['ι̯ών'], accusative: ['ι̯ά'], vocative: ['ι̯ά'] },
@@ -97,15 +80,6 @@ export const ADJECTIVE_DECLENSIONS = {
       },
     },
     n: NOUN_DECLENSIONS['ύ-έα'],
-  },
-  // σταχτής
-  'ής-ιά-ί': {
-    m: {
-      singular: { nominative: ['ής'], genitive: ['ι̯ού', 'ή'], accusative: ['ή'], vocative: ['ή'] },
-      plural: { nominative: ['ι̯οί'], genitive: ['ι̯ών'], accusative: ['ι̯ούς'], vocative: ['ι̯οί'] },
-    },
-    f: FEMININE_IN_IA,
-    n: NOUN_DECLENSIONS['ι-ια'],
   },
   // διεθνής; πλήρης, πλήρων; θεμελιώδης, θεμελιωδών
   'ης-ης-ες': {
@@ -156,8 +130,34 @@ export const ADJECTIVE_DECLENSIONS = {
   },
   // ενδιαφέρων; παρών
   'ων-ουσα-ον': {
-    m: NOUN_DECLENSIONS['ων-οντες'],
-    f: FEMININE_IN_OUSA,
+    m: {
+      singular: {
+        nominative: ['ων'],
+        genitive: ['οντος', 'οντα'],
+        accusative: ['οντα'],
+        vocative: ['ων'],
+      },
+      plural: {
+        nominative: ['οντες'],
+        genitive: ['όντων'],
+        accusative: ['οντες'],
+        vocative: ['οντες'],
+      },
+    },
+    f: {
+      singular: {
+        nominative: ['ουσα'],
+        genitive: ['ουσας', 'ούσης'],
+        accusative: ['ουσα'],
+        vocative: ['ουσα'],
+      },
+      plural: {
+        nominative: ['ουσες'],
+        genitive: ['ουσών'],
+        accusative: ['ουσες'],
+        vocative: ['ουσες'],
+      },
+    },
     n: {
       singular: { nominative: ['ον'], genitive: ['οντος'], accusative: ['ον'], vocative: ['ον'] },
       plural: {
@@ -168,41 +168,22 @@ export const ADJECTIVE_DECLENSIONS = {
       },
     },
   },
-  // επικρατών
-  'ών-ούσα-ούν': {
-    m: {
-      singular: {
-        nominative: ['ών'],
-        genitive: ['ούντος'],
-        accusative: ['ούντα'],
-        vocative: ['ών'],
-      },
-      plural: {
-        nominative: ['ούντες'],
-        genitive: ['ούντων'],
-        accusative: ['ούντες'],
-        vocative: ['ούντες'],
-      },
-    },
-    f: FEMININE_IN_OUSA,
-    n: {
-      singular: {
-        nominative: ['ούν'],
-        genitive: ['ούντος'],
-        accusative: ['ούν'],
-        vocative: ['ούν'],
-      },
-      plural: {
-        nominative: ['ούντα'],
-        genitive: ['ούντων'],
-        accusative: ['ούντα'],
-        vocative: ['ούντα'],
-      },
-    },
-  },
   // ευγνώμων
   'ων-ων-ον': {
-    m: NOUN_DECLENSIONS['ων-ονες'],
+    m: {
+      singular: {
+        nominative: ['ων'],
+        genitive: ['ονος', 'ονα'],
+        accusative: ['ονα'],
+        vocative: ['ων'],
+      },
+      plural: {
+        nominative: ['ονες'],
+        genitive: ['όνων'],
+        accusative: ['ονες'],
+        vocative: ['ονες'],
+      },
+    },
     f: {
       singular: { nominative: ['ων'], genitive: ['ονος'], accusative: ['ονα'], vocative: ['ων'] },
       plural: {
@@ -215,46 +196,6 @@ export const ADJECTIVE_DECLENSIONS = {
     n: {
       singular: { nominative: ['ον'], genitive: ['ονος'], accusative: ['ον'], vocative: ['ον'] },
       plural: { nominative: ['ονα'], genitive: ['όνων'], accusative: ['ονα'], vocative: ['ονα'] },
-    },
-  },
-  // προαναφερθείς
-  'είς-είσα-έν': {
-    m: {
-      singular: {
-        nominative: ['είς'],
-        genitive: ['έντος'],
-        accusative: ['έντα'],
-        vocative: ['είς'],
-      },
-      plural: {
-        nominative: ['έντες'],
-        genitive: ['έντων'],
-        accusative: ['έντες'],
-        vocative: ['έντες'],
-      },
-    },
-    f: {
-      singular: {
-        nominative: ['είσα'],
-        genitive: ['είσας', 'είσης'],
-        accusative: ['είσα'],
-        vocative: ['είσα'],
-      },
-      plural: {
-        nominative: ['είσες'],
-        genitive: ['εισών'],
-        accusative: ['είσες'],
-        vocative: ['είσες'],
-      },
-    },
-    n: {
-      singular: { nominative: ['έν'], genitive: ['έντος'], accusative: ['έν'], vocative: ['έν'] },
-      plural: {
-        nominative: ['έντα'],
-        genitive: ['έντων'],
-        accusative: ['έντα'],
-        vocative: ['έντα'],
-      },
     },
   },
 } satisfies Record<string, Record<Gender, Declension>>;

@@ -81,31 +81,6 @@ const MASCULINE_DECLENSIONS = {
       vocative: ['ούδες'],
     },
   },
-  // μεσάζων
-  'ων-οντες': {
-    singular: {
-      nominative: ['ων'],
-      genitive: ['οντος', 'οντα'],
-      accusative: ['οντα'],
-      vocative: ['ων'],
-    },
-    plural: {
-      nominative: ['οντες'],
-      genitive: ['όντων'],
-      accusative: ['οντες'],
-      vocative: ['οντες'],
-    },
-  },
-  // νηογνώμων
-  'ων-ονες': {
-    singular: {
-      nominative: ['ων'],
-      genitive: ['ονος', 'ονα'],
-      accusative: ['ονα'],
-      vocative: ['ων'],
-    },
-    plural: { nominative: ['ονες'], genitive: ['όνων'], accusative: ['ονες'], vocative: ['ονες'] },
-  },
 } satisfies Record<string, Declension>;
 
 const FEMININE_DECLENSIONS = {

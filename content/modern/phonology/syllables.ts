@@ -7,15 +7,20 @@ export interface Nucleus {
   accentIndex: number;
 }
 
-const VOWEL_DIGRAPH = '[αεου][ιί]|[αεηο][υύ]';
-const VOWEL_LETTER = '[αεηιουωάέήίόύώϊϋΐΰ]';
-const VOWEL = new RegExp(`${VOWEL_DIGRAPH}|${VOWEL_LETTER}`, 'g');
+const VOWEL_DIGRAPHS = new Set('αι αί ει εί οι οί υι υί ου ού αυ αύ ευ εύ ηυ ηύ'.split(' '));
+const VOWEL_LETTERS = new Set('αεηιουωάέήίόύώϊϋΐΰ');
 
 /** Returns one nucleus per syllable of `word`. A vowel with a glide mark forms no syllable. */
 export function findNuclei(word: string): Nucleus[] {
-  return [...word.matchAll(VOWEL)]
-    .map((match) => ({ text: match[0], accentIndex: match.index + match[0].length - 1 }))
-    .filter(({ accentIndex }) => word[accentIndex + 1] !== GLIDE_MARK);
+  const nuclei: Nucleus[] = [];
+  for (let index = 0; index < word.length; index += 1) {
+    if (!VOWEL_LETTERS.has(word.charAt(index))) continue;
+    const letterPair = word.slice(index, index + 2);
+    const text = VOWEL_DIGRAPHS.has(letterPair) ? letterPair : word.charAt(index);
+    index += text.length - 1;
+    if (word.charAt(index + 1) !== GLIDE_MARK) nuclei.push({ text, accentIndex: index });
+  }
+  return nuclei;
 }
 
 export function countSyllables(word: string): number {
@@ -23,5 +28,5 @@ export function countSyllables(word: string): number {
 }
 
 export function startsWithVowel(word: string): boolean {
-  return word.search(VOWEL) === 0;
+  return VOWEL_LETTERS.has(word.charAt(0));
 }

@@ -119,8 +119,6 @@ export const PERFECTIVE_ENDINGS = {
 export const PAST_TENSE_ENDINGS = {
   // έγραψα
   α: PAST_ENDINGS,
-  // θεωρούσα
-  ούσα: STRESSED_IMPERFECT_ENDINGS,
   // γράφτηκα
   ηκα: {
     singular: { first: ['ηκα'], second: ['ηκες'], third: ['ηκε'] },

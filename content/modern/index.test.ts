@@ -1,0 +1,215 @@
+import { getSlotCode } from '@/lib/grammar/slotCodes';
+
+import { readModernLexicon } from '.';
+import { getMainWord } from './cells';
+import { findAccentViolation } from './verify/accentRules';
+
+const entries = readModernLexicon();
+
+function getEntry(headword) {
+  return entries.find((entry) => entry.headword === headword);
+}
+
+function getForms(headword) {
+  return getEntry(headword).generateParadigm().forms;
+}
+
+function getForm(headword, slotCode) {
+  return getForms(headword).find(({ features }) => getSlotCode(features) === slotCode);
+}
+
+function getCommonTexts(headword) {
+  return getForms(headword)
+    .filter(({ isCommon }) => isCommon)
+    .map(({ text }) => text);
+}
+
+function formatTense(headword, tenseCode) {
+  return ['1.sg', '2.sg', '3.sg', '1.pl', '2.pl', '3.pl']
+    .map((personCode) => getForm(headword, `${tenseCode}.${personCode}`).text)
+    .join(' ');
+}
+
+describe('the lexicon', () => {
+  it('has 10,000 lemmas', () => {
+    expect(entries).toHaveLength(10_000);
+  });
+
+  it('has a distinct id for each lemma', () => {
+    expect(new Set(entries.map(({ id }) => id)).size).toBe(10_000);
+  });
+
+  it('obeys the accent rules in every form of the 300 most frequent lemmas', () => {
+    const words = entries
+      .slice(0, 300)
+      .flatMap((entry) => entry.generateParadigm().forms)
+      .flatMap(({ text, alternatives }) => [text, ...alternatives].map(getMainWord));
+
+    expect(words.filter(findAccentViolation)).toEqual([]);
+  });
+
+  it.each([
+    ['καρδιά', 'καρδι\u032Fά'],
+    ['γιατί', 'γι\u032Fατί'],
+    ['σχέδιο', 'σχέδιο'],
+  ])('records the synizesis of %s', (headword, expectedSpelling) => {
+    expect(getEntry(headword).phoneticSpelling).toBe(expectedSpelling);
+  });
+});
+
+describe('declined words', () => {
+  it.each([
+    ['άνθρωπος', 'gen.sg', 'ανθρώπου'],
+    ['θάλασσα', 'gen.pl', 'θαλασσών'],
+    ['παιδί', 'gen.sg', 'παιδιού'],
+    ['όνομα', 'gen.pl', 'ονομάτων'],
+    ['πόλη', 'gen.pl', 'πόλεων'],
+    ['λάθος', 'gen.pl', 'λαθών'],
+    ['καφές', 'nom.pl', 'καφέδες'],
+    ['φως', 'gen.sg', 'φωτός'],
+    ['γεγονός', 'nom.pl', 'γεγονότα'],
+    ['πολύς', 'gen.pl.m', 'πολλών'],
+    ['διεθνής', 'nom.pl.f', 'διεθνείς'],
+    ['καλός', 'nom.sg.f.comp', 'καλύτερη'],
+    ['τρεις', 'gen.pl.n', 'τριών'],
+    ['ο', 'acc.pl.f', 'τις'],
+    ['ένας', 'gen.sg.m', 'ενός'],
+    ['εγώ', '1.acc.sg', 'εμένα'],
+    ['εγώ', '1.acc.sg.weak', 'με'],
+    ['ποιος', 'acc.sg.m', 'ποιον'],
+  ])('%s has the %s %s', (headword, slotCode, expectedText) => {
+    expect(getForm(headword, slotCode).text).toBe(expectedText);
+  });
+
+  it.each([
+    ['θάλασσα', 'η'],
+    ['γιατρός', 'ο/η'],
+    ['καλός', '-ή, -ό'],
+    ['ο', 'η, το'],
+    ['γράφω', null],
+  ])('cites %s with %s', (headword, expectedSuffix) => {
+    expect(getEntry(headword).generateParadigm().citationSuffix).toBe(expectedSuffix);
+  });
+});
+
+describe('verbs', () => {
+  it.each([
+    ['γράφω', 'pres.ind.act', 'γράφω γράφεις γράφει γράφουμε γράφετε γράφουν'],
+    ['γράφω', 'aor.ind.act', 'έγραψα έγραψες έγραψε γράψαμε γράψατε έγραψαν'],
+    ['γράφω', 'pres.ind.pass', 'γράφομαι γράφεσαι γράφεται γραφόμαστε γράφεστε γράφονται'],
+    ['χάνω', 'impf.ind.pass', 'χανόμουν χανόσουν χανόταν χανόμασταν χανόσασταν χάνονταν'],
+    ['χάνω', 'aor.ind.pass', 'χάθηκα χάθηκες χάθηκε χαθήκαμε χαθήκατε χάθηκαν'],
+    ['λέω', 'pres.ind.act', 'λέω λες λέει λέμε λέτε λένε'],
+    ['ζω', 'pres.ind.act', 'ζω ζεις ζει ζούμε ζείτε ζουν'],
+    ['ζω', 'impf.ind.act', 'ζούσα ζούσες ζούσε ζούσαμε ζούσατε ζούσαν'],
+    ['αγαπάω', 'pres.ind.act', 'αγαπάω αγαπάς αγαπάει αγαπάμε αγαπάτε αγαπούν'],
+    ['βαριέμαι', 'pres.ind.pass', 'βαριέμαι βαριέσαι βαριέται βαριόμαστε βαριέστε βαριούνται'],
+    ['θυμάμαι', 'pres.ind.pass', 'θυμάμαι θυμάσαι θυμάται θυμόμαστε θυμάστε θυμούνται'],
+    ['θέτω', 'pres.ind.pass', 'τίθεμαι τίθεσαι τίθεται τιθέμεθα τίθεστε τίθενται'],
+    ['είμαι', 'impf.ind.act', 'ήμουν ήσουν ήταν ήμασταν ήσασταν ήταν'],
+  ])('conjugates %s in the %s', (headword, tenseCode, expectedForms) => {
+    expect(formatTense(headword, tenseCode)).toBe(expectedForms);
+  });
+
+  it.each([
+    ['fut.ind.act.1.sg', 'θα γράψω'],
+    ['futcont.ind.act.1.pl', 'θα γράφουμε'],
+    ['perf.ind.act.2.sg', 'έχεις γράψει'],
+    ['plup.ind.pass.3.sg', 'είχε γραφτεί'],
+    ['futperf.ind.act.1.sg', 'θα έχω γράψει'],
+    ['pres.cond.act.1.sg', 'θα έγραφα'],
+    ['perf.cond.act.1.pl', 'θα είχαμε γράψει'],
+    ['pres.subj.act.3.sg', 'να γράφει'],
+    ['aor.subj.pass.3.pl', 'να γραφτούν'],
+    ['perf.subj.act.1.sg', 'να έχω γράψει'],
+    ['pres.imp.act.2.sg', 'γράφε'],
+    ['aor.imp.act.2.pl', 'γράψτε'],
+    ['aor.imp.pass.2.sg', 'γράψου'],
+    ['pres.ptcp.act', 'γράφοντας'],
+    ['perf.ptcp.act', 'έχοντας γράψει'],
+    ['perf.ptcp.pass.gen.sg.f', 'γραμμένης'],
+  ])('γράφω has the %s %s', (slotCode, expectedText) => {
+    expect(getForm('γράφω', slotCode).text).toBe(expectedText);
+  });
+
+  it.each([
+    ['λέω', 'aor.ind.act.1.sg', 'είπα'],
+    ['λέω', 'aor.imp.act.2.sg', 'πες'],
+    ['βλέπω', 'fut.ind.act.1.sg', 'θα δω'],
+    ['πίνω', 'aor.ind.act.1.sg', 'ήπια'],
+    ['πίνω', 'aor.imp.act.2.sg', 'πιες'],
+    ['τρώω', 'aor.ind.act.1.sg', 'έφαγα'],
+    ['παίρνω', 'aor.ind.act.1.sg', 'πήρα'],
+    ['έρχομαι', 'aor.ind.act.1.sg', 'ήρθα'],
+    ['έρχομαι', 'aor.imp.act.2.sg', 'έλα'],
+    ['υπάρχω', 'impf.ind.act.3.sg', 'υπήρχε'],
+    ['αναλαμβάνω', 'aor.ind.act.1.sg', 'ανέλαβα'],
+    ['θέλω', 'impf.ind.act.1.sg', 'ήθελα'],
+    ['ακούω', 'pres.ind.act.2.sg', 'ακούς'],
+    ['θυμάμαι', 'aor.ind.pass.1.sg', 'θυμήθηκα'],
+    ['θυμάμαι', 'aor.imp.pass.2.sg', 'θυμήσου'],
+    ['μαθαίνω', 'aor.imp.act.2.pl', 'μάθετε'],
+    ['χρησιμοποιώ', 'pres.ind.pass.3.sg', 'χρησιμοποιείται'],
+    ['συλλαμβάνω', 'aor.ind.pass.3.pl', 'συνελήφθησαν'],
+  ])('%s has the %s %s', (headword, slotCode, expectedText) => {
+    expect(getForm(headword, slotCode).text).toBe(expectedText);
+  });
+
+  it.each([
+    ['αγαπάω', 'pres.ind.act.1.sg', ['αγαπώ']],
+    ['γράφω', 'fut.ind.act.3.pl', ['θα γράψουνε']],
+  ])('lists the standard alternatives of %s in the %s', (headword, slotCode, expectedTexts) => {
+    expect(getForm(headword, slotCode).alternatives).toEqual(expectedTexts);
+  });
+
+  it.each([
+    ['ξέρω', 'aor.ind.act.1.sg'],
+    ['πρέπει', 'pres.ind.act.1.sg'],
+    ['μπορώ', 'pres.ind.pass.1.sg'],
+  ])('%s has no %s', (headword, slotCode) => {
+    expect(getForm(headword, slotCode)).toBeUndefined();
+  });
+
+  it('locates the ending of a compound tense in its main word', () => {
+    expect(getForm('γράφω', 'fut.ind.act.1.pl')).toMatchObject({
+      text: 'θα γράψουμε',
+      endingIndex: 7,
+    });
+  });
+
+  it.each([
+    ['γράφω', ['γράφω', 'θα γράψω', 'έγραψα', 'γράφομαι', 'γράφτηκα', 'γραμμένος']],
+    ['έρχομαι', ['έρχομαι', 'θα έρθω', 'ήρθα']],
+    ['έχω', ['έχω', 'είχα']],
+  ])('lists the principal parts of %s', (headword, expectedParts) => {
+    expect(getEntry(headword).generateParadigm().principalParts).toEqual(expectedParts);
+  });
+});
+
+describe('common forms', () => {
+  it('has each spelling of a noun once', () => {
+    expect(getCommonTexts('θάλασσα')).toEqual(['θάλασσες', 'θάλασσας', 'θαλασσών']);
+  });
+
+  it('has one card for the constructions that share a word', () => {
+    expect(getCommonTexts('γράφω').filter((text) => text.endsWith('γράψουμε'))).toEqual([
+      'να γράψουμε',
+    ]);
+  });
+
+  it('excludes the forms whose main word is the headword', () => {
+    expect(getCommonTexts('κάνω').map(getMainWord)).not.toContain('κάνω');
+  });
+
+  it('includes the passive of a verb that uses it often', () => {
+    expect(getCommonTexts('σηκώνω')).toContain('σηκώθηκα');
+  });
+
+  it('excludes the passive of a verb that seldom uses it', () => {
+    expect(getCommonTexts('βλέπω')).not.toContain('βλέπομαι');
+  });
+
+  it('includes a cell that the row marks as common', () => {
+    expect(getCommonTexts('φίλος')).toContain('φίλε');
+  });
+});

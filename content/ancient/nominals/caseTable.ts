@@ -45,7 +45,7 @@ export function mergeGenderTables(paradigms: GenderTables[]): Required<GenderTab
   return { m: mergeGender('m'), f: mergeGender('f'), n: mergeGender('n') };
 }
 
-/** Returns `table` with the cells of `overrides` in the position of its own. */
+/** Returns a copy of `table` in which the cells of `overrides` replace the existing ones. */
 export function overrideCells(table: CaseTable, overrides: Partial<CaseTable> = {}): CaseTable {
   return {
     singular: { ...table.singular, ...overrides.singular },

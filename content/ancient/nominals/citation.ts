@@ -14,8 +14,10 @@ function getStemLetters({ text, endingIndex }: InflectedForm): string {
   return removeDiacritics(text.slice(0, endingIndex ?? 0));
 }
 
-/** Abbreviates `form` to its ending if it has the stem of `citationForm`. */
+/** Abbreviates `form` to its ending if it has the stem of a polysyllabic `citationForm`. */
 function abbreviateForm(form: InflectedForm, citationForm: InflectedForm): string {
+  if (countSyllables(citationForm.text) === 1) return form.text;
+
   const stemLetters = getStemLetters(form);
   const hasSameStem =
     countSyllables(stemLetters) > 0 && stemLetters === getStemLetters(citationForm);

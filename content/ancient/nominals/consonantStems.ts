@@ -72,7 +72,7 @@ export const CONSONANT_DECLENSIONS = {
     deriveNeuter(declineStem(nominative, stem), nominative, accentLikeStem(`${stem}-α`, stem)),
 } satisfies Record<string, ConsonantDeclension>;
 
-/** Declines the neuter of an adjective such as εὔελπις or ἀπάτωρ, which is its bare stem. */
+/** Declines the neuter of an adjective such as εὔελπις or ἄρρην, which is its bare stem. */
 export function declineBareStemNeuter(nominative: string, stem: string): CaseTable {
   return CONSONANT_DECLENSIONS.σῶμα(formBareStem(nominative, stem), stem);
 }

@@ -9,6 +9,7 @@ import { generateNominalParadigm, type NominalLemma, type NominalPartOfSpeech } 
 import {
   IRREGULAR_CELLS_BY_HEADWORD,
   NOMINAL_ROW,
+  NOUN_ROW,
   type IrregularCells,
   type NominalRow,
 } from './rows';
@@ -71,7 +72,8 @@ function createEntry(lemma: NominalLemma, location: string): AncientEntry {
 export function readAncientNominals(): AncientEntry[] {
   const sharesByGroup = readSlotShares(join(LEXICON_DIRECTORY, 'nominalSlotShares.tsv'));
   return LEXICON_FILES.flatMap(({ partOfSpeech, tableFile, irregularFile }) => {
-    const rows = readTable(join(LEXICON_DIRECTORY, tableFile), NOMINAL_ROW);
+    const rowSchema = partOfSpeech === 'noun' ? NOUN_ROW : NOMINAL_ROW;
+    const rows = readTable(join(LEXICON_DIRECTORY, tableFile), rowSchema);
     const cellsByHeadword = irregularFile ? readIrregularCells(irregularFile, rows) : {};
     return rows.map((row) => {
       const group = partOfSpeech === 'noun' ? `noun ${row.gender[0]}` : partOfSpeech;

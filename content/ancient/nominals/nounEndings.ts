@@ -87,8 +87,9 @@ const THIRD_DECLENSION = {
     singular: { nominative: 'ις',  genitive: 'εω̆ς', dative: 'ει',     accusative: 'ιν',  vocative: 'ι' },
     plural:   { nominative: 'εις', genitive: 'εω̆ν', dative: 'εσι(ν)', accusative: 'εις', vocative: 'εις' },
   },
+  // Poetic words whose stem keeps its ι in every case.
   πόρτις: {
-    singular: { nominative: 'ις',  genitive: 'ιος', dative: 'ιϊ',     accusative: 'ιν',  vocative: 'ι' },
+    singular: { nominative: 'ις',  genitive: 'ιος', dative: 'ῑ / ιϊ', accusative: 'ιν',  vocative: 'ι' },
     plural:   { nominative: 'ιες', genitive: 'ιων', dative: 'ισι(ν)', accusative: 'ιας', vocative: 'ιες' },
   },
   πῆχυς: {

@@ -1,5 +1,5 @@
 import { generateNominalParadigm } from './paradigm';
-import { NOMINAL_ROW } from './rows';
+import { NOMINAL_ROW, NOUN_ROW } from './rows';
 
 const COMMON_CELLS = {
   id: 'grc-test',
@@ -97,6 +97,20 @@ it.each([
   ['other', { headword: 'καί' }, null],
 ])('formats the citation suffix of the %s %j', (partOfSpeech, cells, expected) => {
   expect(generateParadigm(partOfSpeech, cells).citationSuffix).toBe(expected);
+});
+
+it('cites the genitive of a monosyllabic headword in full', () => {
+  const irregularCells = { singular: { nominative: 'μῦ-ς', genitive: 'μυ-ός' } };
+
+  const paradigm = generateParadigm('noun', { headword: 'μῦς', gender: 'm' }, { irregularCells });
+
+  expect(paradigm.citationSuffix).toBe('μυός, ὁ');
+});
+
+it('rejects a noun without a gender', () => {
+  expect(() => NOUN_ROW.parse({ ...COMMON_CELLS, ...LOGOS, gender: '' })).toThrow(
+    'expected at least one gender',
+  );
 });
 
 it('rejects a class that does not produce the headword', () => {

@@ -39,6 +39,11 @@ export const NOMINAL_ROW = z
   );
 export type NominalRow = z.infer<typeof NOMINAL_ROW>;
 
+export const NOUN_ROW = NOMINAL_ROW.refine(({ gender }) => gender.length > 0, {
+  path: ['gender'],
+  error: 'expected at least one gender for a noun',
+});
+
 const SPELLING = z.string().regex(/^[\p{Script=Greek}\p{M}()/ -]+$/u, 'expected Greek spellings');
 
 /** Cells by case name, or a list in the order of `FEATURE_VALUES.case`. */

@@ -375,6 +375,8 @@
     vocative: ὀσφ-ῦ / ὀσφ-ύ
 
 ἔγχελυς:
+  singular:
+    genitive: ἐγχέλ-υος / ἐγχέλ-εως
   plural: [ἐγχέλ-εις, ἐγχέλ-εων, ἐγχέλ-εσι(ν), ἐγχέλ-εις, ἐγχέλ-εις]
 
 κνέφας:
@@ -422,3 +424,120 @@
     nominative: μέθυ
     genitive: μέθυ-ος
     accusative: μέθυ
+
+δέος:
+  singular: [δέ-ος, δέ-ους, δέ-ει, δέ-ος, δέ-ος]
+  plural:
+    nominative: δέ-η
+    accusative: δέ-η
+    vocative: δέ-η
+
+ὄργυια:
+  singular: [ὄργυι-α / ὀργυι-ά, ὀργυι-ᾶς, ὀργυι-ᾷ, ὄργυι-αν / ὀργυι-άν, ὄργυι-α / ὀργυι-ά]
+  plural: [ὀργυι-αί, ὀργυι-ῶν, ὀργυι-αῖς, ὀργυι-άς, ὀργυι-αί]
+
+τυφώς:
+  singular: [τυφ-ώς, τυφ-ῶ, τυφ-ῷ, τυφ-ῶ]
+
+δᾴς:
+  plural:
+    genitive: δᾴδ-ων
+
+αὐτόχειρ:
+  plural:
+    dative: αὐτόχερ-σι(ν)
+
+ἔπηλυς:
+  singular:
+    accusative: ἔπηλυ-ν / ἐπήλυδ-α
+
+κάλπις:
+  singular:
+    accusative: κάλπι-ν / κάλπιδ-α
+
+τύρσις:
+  singular:
+    genitive: τύρσ-ιος
+
+κύστις:
+  singular:
+    genitive: κύστ-εως / κύστιδ-ος
+
+πρών:
+  singular:
+    genitive: πρων-ός / πρῶν-ος
+
+πατραλοίας:
+  singular:
+    genitive: πατραλοί-ου / πατραλοί-α
+    vocative: πατραλοῖ-α / πατραλοί-α
+
+ἱερομνήμων:
+  singular:
+    vocative: ἱερόμνημον
+
+ὄναρ:
+  singular:
+    nominative: ὄναρ
+    accusative: ὄναρ
+
+κέαρ:
+  singular:
+    nominative: κέαρ
+    accusative: κέαρ
+
+ὕπαρ:
+  singular:
+    nominative: ὕπαρ
+    accusative: ὕπαρ
+
+τέκμαρ:
+  singular:
+    nominative: τέκμαρ
+    accusative: τέκμαρ
+
+μῆχαρ:
+  singular:
+    nominative: μῆχαρ
+    accusative: μῆχαρ
+
+ἄρχων:
+  singular:
+    vocative: ἄρχων / ἄρχον
+
+# Poetic words. Attic poets leave their genitive plural uncontracted.
+λέχος:
+  plural:
+    genitive: λεχ-έων / λεχ-ῶν
+
+ἄλγος:
+  plural:
+    genitive: ἀλγ-έων / ἀλγ-ῶν
+
+ἄχος:
+  plural:
+    genitive: ἀχ-έων / ἀχ-ῶν
+
+τεῦχος:
+  plural:
+    genitive: τευχ-έων / τευχ-ῶν
+
+νεῖκος:
+  plural:
+    genitive: νεικ-έων / νεικ-ῶν
+
+ἔγχος:
+  plural:
+    genitive: ἐγχ-έων / ἐγχ-ῶν
+
+φᾶρος:
+  plural:
+    genitive: φαρ-έων / φαρ-ῶν
+
+στέφος:
+  plural:
+    genitive: στεφ-έων / στεφ-ῶν
+
+σάκος:
+  plural:
+    genitive: σακ-έων / σακ-ῶν

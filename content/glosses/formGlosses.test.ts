@@ -25,6 +25,7 @@ const LEXICON = {
     γράφω: verb('write'),
     έρχομαι: verb('come', { usage: 'intransitive' }),
     θυμάμαι: verb('remember', { usage: 'stative' }),
+    κοιμάμαι: verb('sleep', { usage: 'intransitive', otherGlosses: 'participle=be asleep' }),
     μπορώ: verb('be able'),
     πρέπει: verb('be necessary', { usage: 'impersonal' }),
     σηκώνω: verb('lift', { otherGlosses: 'passive=get up' }),
@@ -88,6 +89,8 @@ describe('Modern form glosses', () => {
   it.each([
     ['γράφω', 'aorist indicative active third plural', 'they wrote'],
     ['γράφω', 'futureContinuous indicative active first plural', 'we will be writing'],
+    ['γράφω', 'futureContinuous indicative passive third plural', 'they will be written'],
+    ['κοιμάμαι', 'perfect participle passive nominative singular m', 'asleep'],
     ['γράφω', 'aorist indicative passive third singular', 'he/she/it was written'],
     ['γράφω', 'present indicative active third singular', 'he/she/it writes'],
     ['γράφω', 'imperfect indicative passive third plural', 'they were being written'],

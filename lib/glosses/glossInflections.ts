@@ -23,6 +23,7 @@ export const OTHER_SENSE_KEYS = [
   'secondAorist',
   'secondPerfect',
   'perfect',
+  'participle',
 ] as const;
 export type OtherSenseKey = (typeof OTHER_SENSE_KEYS)[number];
 

@@ -131,9 +131,9 @@ function composeClause(meaning: VerbMeaning, features: Features, language: Langu
 }
 
 /** Returns the adjective that translates a Modern participle in -μένος, if English has one. */
-function findResultState({ senses: { main } }: VerbInflections): string | undefined {
-  const { base, pastParticiple, complement } = main;
-  if (!main.isIntransitive) return complement ? `${pastParticiple} ${complement}` : pastParticiple;
+function findResultState({ senses }: VerbInflections): string | undefined {
+  const { base, pastParticiple, complement, isIntransitive } = senses.participle ?? senses.main;
+  if (!isIntransitive) return complement ? `${pastParticiple} ${complement}` : pastParticiple;
   return [BE.base, 'become', 'get'].includes(base) ? complement : undefined;
 }
 

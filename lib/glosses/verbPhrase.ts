@@ -66,10 +66,15 @@ function inflectVerb(verb: VerbForms, form: Construction['form'], features: Feat
   return verb[form];
 }
 
-function listAuxiliaries({ sense, diathesis }: VerbMeaning, { aspect }: Construction): Auxiliary[] {
+function listAuxiliaries(
+  { sense, diathesis }: VerbMeaning,
+  { aspect, form }: Construction,
+): Auxiliary[] {
   const auxiliaries: Auxiliary[] = [];
   if (aspect === 'perfect') auxiliaries.push(AUXILIARIES.perfect);
-  if (aspect === 'progressive' && !sense.isStative) auxiliaries.push(AUXILIARIES.progressive);
+  // English has "was being written" but avoids "will be being written".
+  const allowsProgressive = !sense.isStative && !(diathesis === 'passive' && form === 'base');
+  if (aspect === 'progressive' && allowsProgressive) auxiliaries.push(AUXILIARIES.progressive);
   if (diathesis === 'passive') auxiliaries.push(AUXILIARIES.passive);
   return auxiliaries;
 }

@@ -7,6 +7,10 @@ const { λόγος, δῶρον, τιμή, χώρα, νοῦς, συκῆ, μν�
 const FEMININE_IN_ETA = overrideCells(τιμή, { plural: { genitive: 'ων' } });
 const FEMININE_IN_ALPHA = overrideCells(χώρα, { plural: { genitive: 'ων' } });
 
+// Unlike a contracted noun, a contracted adjective uses its nominative as the vocative (Smyth 290).
+const CONTRACTED = overrideCells(νοῦς, { singular: { vocative: 'οῦς' } });
+const CONTRACTED_COMPOUND = overrideCells(περίπλους, { singular: { vocative: 'ους' } });
+
 /** The tables that no noun has (Smyth 292–297, 333), each named after its nominative. */
 // prettier-ignore
 const ENDINGS = {
@@ -87,9 +91,9 @@ export const ADJECTIVE_ENDINGS = {
   ἀγαθός: { m: λόγος, f: FEMININE_IN_ETA, n: δῶρον },
   ἄξιος: { m: λόγος, f: FEMININE_IN_ALPHA, n: δῶρον },
   ἄδικος: { m: λόγος, f: λόγος, n: δῶρον },
-  χρυσοῦς: { m: νοῦς, f: συκῆ, n: ὀστοῦν },
-  ἀργυροῦς: { m: νοῦς, f: μνᾶ, n: ὀστοῦν },
-  εὔνους: createTwoEndings(περίπλους, 'ουν', 'οα'),
+  χρυσοῦς: { m: CONTRACTED, f: συκῆ, n: ὀστοῦν },
+  ἀργυροῦς: { m: CONTRACTED, f: μνᾶ, n: ὀστοῦν },
+  εὔνους: createTwoEndings(CONTRACTED_COMPOUND, 'ουν', 'οα'),
   ἵλεως: createTwoEndings(νεώς, 'ω̆ν', 'α'),
   ἀληθής: createTwoEndings(ENDINGS.ἀληθής, 'ές', 'ῆ'),
   ἐνδεής: createTwoEndings(AFTER_EPSILON, 'ές', 'ᾶ'),

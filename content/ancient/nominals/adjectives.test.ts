@@ -43,15 +43,26 @@ it.each([
   expect(joinGenders(declineWord(nominative, nominative), 'genitive', 'plural')).toBe(expected);
 });
 
+it.each([
+  ['χρυσοῦς', 'χρυσοῦς χρυσῆ χρυσοῦν'],
+  ['ἀργυροῦς', 'ἀργυροῦς ἀργυρᾶ ἀργυροῦν'],
+  ['εὔνους', 'εὔνους εὔνους εὔνουν'],
+])('uses the nominative of the contracted %s as its vocative', (nominative, expected) => {
+  expect(joinGenders(declineWord(nominative, nominative), 'vocative', 'singular')).toBe(expected);
+});
+
 it('gives an adjective of one ending no neuter', () => {
   expect(joinGenders(declineWord('πένης', 'ἄπαις', 'ἄπαιδ'), 'accusative', 'singular')).toBe(
     'ἄπαιδα ἄπαιδα',
   );
 });
 
-it('uses the bare stem as the neuter of a consonant stem', () => {
-  expect(joinGenders(declineWord('εὔελπις', 'εὔελπις', 'εὐέλπιδ'), 'accusative', 'singular')).toBe(
-    'εὔελπιν εὔελπιν εὔελπι',
+it.each([
+  ['εὔελπις', 'εὐέλπιδ', 'εὔελπιν εὔελπιν εὔελπι'],
+  ['ἄρρην', 'ἄρρεν', 'ἄρρενα ἄρρενα ἄρρεν'],
+])('uses the bare stem as the neuter of %s', (nominative, stem, expected) => {
+  expect(joinGenders(declineWord(nominative, nominative, stem), 'accusative', 'singular')).toBe(
+    expected,
   );
 });
 

@@ -20,7 +20,7 @@ const MIXED_SUFFIXES = {
 /** The consonant stems of one or two endings, whose masculine and feminine decline like a noun. */
 const CONSONANT_CLASSES = {
   πένης: { declineMasculine: CONSONANT_DECLENSIONS.φύλαξ, hasNeuter: false },
-  ἀπάτωρ: { declineMasculine: CONSONANT_DECLENSIONS.δαίμων, hasNeuter: true },
+  ἄρρην: { declineMasculine: CONSONANT_DECLENSIONS.δαίμων, hasNeuter: true },
   εὔελπις: { declineMasculine: CONSONANT_DECLENSIONS.χάρις, hasNeuter: true },
 };
 

@@ -91,18 +91,18 @@
       dative: ἑαυτ-ῷ / αὑτ-ῷ
       accusative: ἑαυτ-όν / αὑτ-όν
     plural:
-      genitive: ἑαυτ-ῶν / αὑτ-ῶν
-      dative: ἑαυτ-οῖς / αὑτ-οῖς
-      accusative: ἑαυτ-ούς / αὑτ-ούς
+      genitive: ἑαυτ-ῶν / αὑτ-ῶν / σφῶν αὐτ-ῶν
+      dative: ἑαυτ-οῖς / αὑτ-οῖς / σφίσιν αὐτ-οῖς
+      accusative: ἑαυτ-ούς / αὑτ-ούς / σφᾶς αὐτ-ούς
   f:
     singular:
       genitive: ἑαυτ-ῆς / αὑτ-ῆς
       dative: ἑαυτ-ῇ / αὑτ-ῇ
       accusative: ἑαυτ-ήν / αὑτ-ήν
     plural:
-      genitive: ἑαυτ-ῶν / αὑτ-ῶν
-      dative: ἑαυτ-αῖς / αὑτ-αῖς
-      accusative: ἑαυτ-άς / αὑτ-άς
+      genitive: ἑαυτ-ῶν / αὑτ-ῶν / σφῶν αὐτ-ῶν
+      dative: ἑαυτ-αῖς / αὑτ-αῖς / σφίσιν αὐτ-αῖς
+      accusative: ἑαυτ-άς / αὑτ-άς / σφᾶς αὐτ-άς
   n:
     singular:
       genitive: ἑαυτ-οῦ / αὑτ-οῦ
@@ -170,11 +170,19 @@
       genitive: ἐμαυτ-οῦ
       dative: ἐμαυτ-ῷ
       accusative: ἐμαυτ-όν
+    plural:
+      genitive: ἡμῶν αὐτ-ῶν
+      dative: ἡμῖν αὐτ-οῖς
+      accusative: ἡμᾶς αὐτ-ούς
   f:
     singular:
       genitive: ἐμαυτ-ῆς
       dative: ἐμαυτ-ῇ
       accusative: ἐμαυτ-ήν
+    plural:
+      genitive: ἡμῶν αὐτ-ῶν
+      dative: ἡμῖν αὐτ-αῖς
+      accusative: ἡμᾶς αὐτ-άς
 
 σεαυτοῦ:
   m:
@@ -182,11 +190,19 @@
       genitive: σεαυτ-οῦ / σαυτ-οῦ
       dative: σεαυτ-ῷ / σαυτ-ῷ
       accusative: σεαυτ-όν / σαυτ-όν
+    plural:
+      genitive: ὑμῶν αὐτ-ῶν
+      dative: ὑμῖν αὐτ-οῖς
+      accusative: ὑμᾶς αὐτ-ούς
   f:
     singular:
       genitive: σεαυτ-ῆς / σαυτ-ῆς
       dative: σεαυτ-ῇ / σαυτ-ῇ
       accusative: σεαυτ-ήν / σαυτ-ήν
+    plural:
+      genitive: ὑμῶν αὐτ-ῶν
+      dative: ὑμῖν αὐτ-αῖς
+      accusative: ὑμᾶς αὐτ-άς
 
 τοιόσδε:
   m:

@@ -7,9 +7,12 @@ import type { Features } from '@/lib/grammar/features';
 import { BREVE, MACRON } from '@/lib/greek/diacritics';
 
 const LENGTH_MARK_PATTERN = new RegExp(`${MACRON}|${BREVE}`, 'g');
+const MARKED_VOWEL_PATTERN = new RegExp(`[ᾱῑῡᾰῐῠᾹῙῩᾸῘῨ]|${MACRON}|${BREVE}`);
 const MOVABLE_CONSONANT_PATTERN = /\((.)\)$/;
 
 export function removeLengthMarks(word: string): string {
+  // Most words have no mark, and normalization dominates the time of paradigm generation.
+  if (!MARKED_VOWEL_PATTERN.test(word)) return word.normalize('NFC');
   return word.normalize('NFD').replace(LENGTH_MARK_PATTERN, '').normalize('NFC');
 }
 

@@ -32,7 +32,7 @@ describe('a cell', () => {
     await gradeForm(device, 'el-grafo:pres.ind.act.3.pl', Grade.Good);
     await openGrid('el-grafo');
 
-    await pressButton(/^γράφουν, present indicative/);
+    fireEvent.press(screen.getByLabelText(/^γράφουν, present indicative/));
 
     expect(screen.getByText('“they write”')).toBeOnTheScreen();
     expect(screen.getByText('Also γράφουνε')).toBeOnTheScreen();
@@ -76,7 +76,7 @@ describe('a long grid', () => {
   it('steps to the next marked cell', async () => {
     await openGrid('el-grafo?marked=aor.subj.act.1.sg,fut.ind.act.1.sg');
 
-    await pressButton('Show match 2 of 2');
+    fireEvent.press(screen.getByLabelText('Show match 2 of 2'));
 
     expect(screen.getByText('“I will write”')).toBeOnTheScreen();
   });

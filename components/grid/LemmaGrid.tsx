@@ -33,7 +33,7 @@ export function LemmaGrid({
   isSuspended,
   now,
 }: LemmaGridProps): ReactNode {
-  const markedForms = forms.filter((form) => markedFormIds.includes(form.id));
+  const markedForms = markedFormIds.flatMap((id) => forms.find((form) => form.id === id) ?? []);
   const isInflected = !forms.every(isUninflected);
   const [selectedForm, setSelectedForm] = useState(isInflected ? markedForms[0] : forms[0]);
   const getCard = (form: Form): Card => cardsByFormId[form.id] ?? createNewCard(form.id);

@@ -85,7 +85,7 @@ export function useGridScroll(
   function isTableNearViewport(tableIndex: number): boolean {
     const isWithin = (offset: number, margin: number): boolean =>
       tableIndex >= findTableIndex(layout, offset - margin) &&
-      tableIndex <= findTableIndex(layout, offset + windowHeight + margin);
+      tableIndex <= findTableIndex(layout, offset + RENDER_OFFSET_STEP + viewportHeight + margin);
     return (
       isWithin(renderOffset, 0) || (preloadOffset !== null && isWithin(preloadOffset, windowHeight))
     );

@@ -5,7 +5,7 @@ import { GreekText } from '@/components/ui/GreekText';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useFittedGreekStyle } from '@/components/ui/useFittedGreekStyle';
 import { GUTTER, SPACE } from '@/constants/layout';
-import { GREEK_FONT } from '@/constants/typography';
+import { GREEK_FONT, GREEK_STYLES } from '@/constants/typography';
 import { capitalizeText } from '@/lib/grammar/labels';
 import { describeWordClass } from '@/lib/lexicon/lemmaLabels';
 import type { LemmaEntry } from '@/lib/lexicon/lemmas';
@@ -13,7 +13,8 @@ import { formatInteger } from '@/lib/text/numbers';
 
 import { AudioButton } from './AudioButton';
 
-const HEADWORD_INSET = 2 * (GUTTER + SPACE.xs);
+/** The gutters, the header's padding and the comma. */
+const HEADWORD_INSET = 2 * (GUTTER + SPACE.xs) + SPACE.md;
 
 export function EntryHeader({ entry }: { entry: LemmaEntry }): ReactNode {
   const headwordStyle = useFittedGreekStyle(entry.headword, 'answer', HEADWORD_INSET);
@@ -23,6 +24,11 @@ export function EntryHeader({ entry }: { entry: LemmaEntry }): ReactNode {
       <View style={styles.citation}>
         <GreekText selectable role="heading" variant="answer" style={[headwordStyle, styles.text]}>
           {entry.headword}
+          {entry.citationSuffix !== null && (
+            <GreekText color="textSecondary" style={styles.comma}>
+              ,
+            </GreekText>
+          )}
         </GreekText>
         {entry.citationSuffix !== null && (
           <GreekText variant="list" color="textSecondary" style={styles.text}>
@@ -53,7 +59,8 @@ export function EntryHeader({ entry }: { entry: LemmaEntry }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.xs },
-  citation: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.md },
+  citation: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  comma: { fontSize: GREEK_STYLES.list.fontSize },
   text: { flexShrink: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   facts: { flex: 1, gap: 2 },

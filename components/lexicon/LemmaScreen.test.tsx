@@ -29,7 +29,7 @@ describe('an entry', () => {
   it('shows the dictionary form, gloss, pronunciation, word class and rank', async () => {
     await openEntry('grc-logos');
 
-    expect(screen.getByRole('heading', { name: 'λόγος' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'λόγος,' })).toBeOnTheScreen();
     expect(screen.getByText('-ου, ὁ')).toBeOnTheScreen();
     expect(screen.getByText('/ló.ɡos/')).toBeOnTheScreen();
     expect(screen.getByText(/^Noun, masculine · #\d+ most common$/)).toBeOnTheScreen();

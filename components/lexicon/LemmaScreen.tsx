@@ -78,7 +78,7 @@ function Entry({ entry, markedForms, counterparts, progress }: EntryProps): Reac
           onOpenGrid={() => router.navigate(getGridRoute(entry.id, markedFormIds))}
         />
         {summaries.length > 0 && <MatchedForms summaries={summaries} />}
-        {entry.principalParts.length > 1 && (
+        {entry.principalParts.length > 0 && (
           <PrincipalPartsPanel principalParts={entry.principalParts} />
         )}
         <DefinitionsPanel definitions={entry.definitions} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GreekText } from '@/components/ui/GreekText';
@@ -18,7 +18,10 @@ interface SearchResultRowProps {
 }
 
 /** A lemma with the inflected forms that matched `query`, and their parses. */
-export function SearchResultRow({ result, query }: SearchResultRowProps): ReactNode {
+export const SearchResultRow = memo(function SearchResultRow({
+  result,
+  query,
+}: SearchResultRowProps): ReactNode {
   const { lemma, matchedForms } = result;
   const summaries = summarizeMatches(lemma, matchedForms);
   const hiddenCount = summaries.length - MAX_SUMMARY_COUNT;
@@ -39,7 +42,7 @@ export function SearchResultRow({ result, query }: SearchResultRowProps): ReactN
       details={lines.length > 0 ? lines : undefined}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { paddingBottom: 2, lineHeight: GREEK_STYLES.caption.lineHeight },

@@ -140,9 +140,9 @@ describe('createGridTables', () => {
   });
 
   it('gives a second aorist its own section', async () => {
-    const table = await readTable('grc-lego', 'Second aorist');
+    const table = await readTable('grc-lego', 'Second aorist infinitive');
 
     expect(table.section).toBe('Second aorist');
-    expect(table.groups[0].rows[0].cells[0].text).toBe('εἶπον');
+    expect(table.groups[0].rows[0].cells[0].text).toBe('εἰπεῖν');
   });
 });

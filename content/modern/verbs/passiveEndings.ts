@@ -108,7 +108,7 @@ export const PASSIVE_CONJUGATIONS = {
       plural: {
         first: ['όμασταν', 'όμαστε'],
         second: ['όσασταν', 'όσαστε'],
-        third: ['όνταν', 'ώντο'],
+        third: ['όνταν', 'ώνταν', 'ώντο'],
       },
     },
     imperative: { singular: [], plural: ['άστε'] },
@@ -133,31 +133,31 @@ export const PASSIVE_CONJUGATIONS = {
   εμαι: {
     present: {
       singular: { first: ['εμαι'], second: ['εσαι'], third: ['εται'] },
-      plural: { first: ['έμεθα'], second: ['εστε', 'εσθε'], third: ['ενται'] },
+      plural: { first: ['έμεθα'], second: ['εσθε', 'εστε'], third: ['ενται'] },
     },
     imperfect: {
       singular: { first: [], second: [], third: ['ετο'] },
       plural: { first: [], second: [], third: ['εντο'] },
     },
-    imperative: { singular: [], plural: ['εστε', 'εσθε'] },
+    imperative: { singular: [], plural: ['εσθε', 'εστε'] },
   },
   // υφίσταμαι
   αμαι: {
     present: {
       singular: { first: ['αμαι'], second: ['ασαι'], third: ['αται'] },
-      plural: { first: ['άμεθα'], second: ['αστε', 'ασθε'], third: ['ανται'] },
+      plural: { first: ['άμεθα'], second: ['ασθε', 'αστε'], third: ['ανται'] },
     },
     imperfect: {
       singular: { first: [], second: [], third: ['ατο'] },
       plural: { first: [], second: [], third: ['αντο'] },
     },
-    imperative: { singular: [], plural: ['αστε', 'ασθε'] },
+    imperative: { singular: [], plural: ['ασθε', 'αστε'] },
   },
   // εκρήγνυμαι
   υμαι: {
     present: {
       singular: { first: ['υμαι'], second: ['υσαι'], third: ['υται'] },
-      plural: { first: ['ύμεθα'], second: ['υστε', 'υσθε'], third: ['υνται'] },
+      plural: { first: ['ύμεθα'], second: ['υσθε', 'υστε'], third: ['υνται'] },
     },
     imperfect: {
       singular: { first: [], second: [], third: ['υτο'] },
@@ -169,7 +169,7 @@ export const PASSIVE_CONJUGATIONS = {
   ειμαι: {
     present: {
       singular: { first: ['ειμαι'], second: ['εισαι'], third: ['ειται'] },
-      plural: { first: ['είμεθα'], second: ['ειστε', 'εισθε'], third: ['εινται'] },
+      plural: { first: ['είμεθα'], second: ['εισθε', 'ειστε'], third: ['εινται'] },
     },
     imperfect: {
       singular: { first: [], second: [], third: ['ειτο'] },

@@ -11,7 +11,7 @@ const FEATURE_NAMES_BY_VALUE = new Map<string, string>(
   FEATURE_NAMES.flatMap((name) => FEATURE_VALUES[name].map((value) => [value, name] as const)),
 );
 const GREEK_LETTERS = /^[ά-ώΐ]+$/;
-const AUGMENT = /^(?:([α-ω]+)-)?([έή])$/;
+const AUGMENT = /^(?:([α-ωϊϋ]+)-)?([έή])$/;
 
 /** Wraps `parseText` so that an error it throws is reported with the file, line and value. */
 export function defineColumn<Value>(parseText: (text: string) => Value): z.ZodType<Value, string> {

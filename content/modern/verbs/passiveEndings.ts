@@ -108,7 +108,7 @@ export const PASSIVE_CONJUGATIONS = {
       plural: {
         first: ['όμασταν', 'όμαστε'],
         second: ['όσασταν', 'όσαστε'],
-        third: ['όνταν', 'ώνταν', 'ώντο'],
+        third: ['ώνταν', 'όνταν', 'ώντο'],
       },
     },
     imperative: { singular: [], plural: ['άστε'] },

@@ -23,7 +23,12 @@ export function measureGlossOverlap(gloss: string, text: string): number {
   const glossWords = splitWords(gloss);
   const contentWords = glossWords.filter((word) => !STOP_WORDS.has(word));
   const significantWords = contentWords.length > 0 ? contentWords : glossWords;
-  const textStems = new Set(splitWords(text).map(getStem));
-  const matchCount = significantWords.filter((word) => textStems.has(getStem(word))).length;
+  // LSJ hyphenates compounds that are now one word, such as "to-day".
+  const textWords = [...splitWords(text), ...splitWords(text.replaceAll('-', ''))];
+  const matchCount = significantWords
+    .map(getStem)
+    .filter((stem) =>
+      textWords.some((word) => word[0] === stem[0] && getStem(word) === stem),
+    ).length;
   return matchCount === 0 ? 0 : matchCount / significantWords.length;
 }

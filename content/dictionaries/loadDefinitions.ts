@@ -42,10 +42,10 @@ async function openDictionaries({
   isRelease,
   readFile = readPinnedFile,
 }: DefinitionOptions): Promise<Record<Language, Dictionary> | null> {
-  async function readRepository(repository: string): Promise<string[]> {
-    const texts: string[] = [];
-    for (const file of listPinnedFiles(repository)) texts.push((await readFile(file)).toString());
-    return texts;
+  async function readRepository(repository: string): Promise<Buffer[]> {
+    const contents: Buffer[] = [];
+    for (const file of listPinnedFiles(repository)) contents.push(await readFile(file));
+    return contents;
   }
 
   try {
@@ -53,7 +53,9 @@ async function openDictionaries({
     const [wiktionaryJson = ''] = await readRepository(WIKTIONARY_REPOSITORY);
     return {
       ancient: createLsjDictionary(lsjFiles),
-      modern: createWiktionaryDictionary(JSON.parse(wiktionaryJson) as Record<string, string>),
+      modern: createWiktionaryDictionary(
+        JSON.parse(wiktionaryJson.toString()) as Record<string, string>,
+      ),
     };
   } catch (error) {
     if (isRelease || !(error instanceof SourceUnavailableError)) throw error;

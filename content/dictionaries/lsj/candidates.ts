@@ -5,7 +5,7 @@ import type { LemmaQuery } from '../types';
 import { ACTIVE_LABEL, ADVERB_LABEL, IMPERSONAL_LABEL, NOUN_LABEL } from './labels';
 import { createOutline } from './outline';
 import type { LsjEntry } from './parseEntry';
-import { readSenses, type LabeledSense } from './senses';
+import { readOwnSenses, readSenses, type LabeledSense } from './senses';
 import { createExactKey } from './spellings';
 
 const ARTICLES: Record<Gender, string[]> = { m: ['ὁ', 'οἱ'], f: ['ἡ', 'αἱ'], n: ['τό', 'τά'] };
@@ -30,25 +30,21 @@ function isSenseOfLemma(
   return headword.endsWith('μαι') && (labels.voice ?? ACTIVE_LABEL) !== ACTIVE_LABEL;
 }
 
-/** Returns all of `entry` as a candidate. */
-export function createCandidate(
-  entry: LsjEntry,
-  lemma: LemmaQuery,
-  matchKind: MatchKind,
-): Candidate {
-  const senses = createOutline(readSenses(entry), lemma.partOfSpeech);
-  return { senses, matchKind, hasGrammarConflict: hasGrammarConflict(entry, lemma) };
+/** Returns all of the entry that has the lemma's headword. */
+export function createOwnCandidate(entry: LsjEntry, lemma: LemmaQuery): Candidate {
+  const senses = createOutline(readOwnSenses(entry, lemma), lemma.partOfSpeech);
+  return { senses, matchKind: 'direct', hasGrammarConflict: hasGrammarConflict(entry, lemma) };
 }
 
-/** Returns the part of another word's entry that is about `lemma`, such as an adjective's adverb. */
+/** Returns those of another word's `senses` that are about `lemma`, such as an adjective's adverb. */
 export function createSubentryCandidate(
-  entry: LsjEntry,
+  senses: LabeledSense[],
   lemma: LemmaQuery,
   matchKind: MatchKind,
 ): Candidate {
-  const senses = readSenses(entry).filter((sense) => isSenseOfLemma(sense, lemma));
+  const lemmaSenses = senses.filter((sense) => isSenseOfLemma(sense, lemma));
   return {
-    senses: createOutline(senses, lemma.partOfSpeech),
+    senses: createOutline(lemmaSenses, lemma.partOfSpeech),
     matchKind,
     hasGrammarConflict: false,
   };
@@ -63,8 +59,13 @@ export function createNarrowestCandidate(
   lemma: LemmaQuery,
   matchKind: MatchKind,
 ): Candidate {
-  const whole = createCandidate(entry, lemma, matchKind);
-  const part = createSubentryCandidate(entry, lemma, matchKind);
+  const senses = readSenses(entry, lemma);
+  const whole = {
+    senses: createOutline(senses, lemma.partOfSpeech),
+    matchKind,
+    hasGrammarConflict: hasGrammarConflict(entry, lemma),
+  };
+  const part = createSubentryCandidate(senses, lemma, matchKind);
   const isSameNoun = lemma.partOfSpeech === 'noun' && !whole.hasGrammarConflict;
   const missesGloss =
     measureSenseOverlap(lemma.gloss, part.senses) === 0 &&

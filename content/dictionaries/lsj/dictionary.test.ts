@@ -20,7 +20,9 @@ const createLemma = (overrides) => ({
 });
 
 const findOutline = (entries, lemma) =>
-  formatOutline(createLsjDictionary([entries.join('\n')]).findSenses(createLemma(lemma)));
+  formatOutline(
+    createLsjDictionary([Buffer.from(entries.join('\n'))]).findSenses(createLemma(lemma)),
+  );
 
 describe('the text of a sense', () => {
   it.each([
@@ -31,7 +33,6 @@ describe('the text of a sense', () => {
       `<i>stack</i> a thing <i>up,</i> ${CITATION}`,
       'stack a thing up',
     ],
-    ['keeps an introductory noun phrase', 'a kind of <i>stack</i>', 'a kind of stack'],
     [
       'keeps Greek that completes the English',
       `<i>stack for a</i> ${formatGreek('βλέμος,')} ${CITATION}`,
@@ -68,6 +69,27 @@ describe('the text of a sense', () => {
       `<i>stack,</i> ${CITATION}; ${formatGreek('τινι')} <i>on</i> a thing`,
       'stack',
     ],
+    [
+      'keeps a Greek word within italics',
+      `<i>to be a ${formatGreek('βλέμος')} II, stack</i>`,
+      'to be a βλέμος, stack',
+    ],
+    [
+      'omits a phrase that needs several Greek words',
+      '<i>stack, act as a βλεμὸς γλέμων</i>',
+      'stack',
+    ],
+    ['keeps a number within italics', '<i>stack 2,000 logs</i>', 'stack 2,000 logs'],
+    ['keeps a number between italics', '<i>stack</i> 40 <i>logs</i>', 'stack 40 logs'],
+    ['omits a prepositional phrase', `<i>stack,</i> ${CITATION}; <i>from</i> a cart`, 'stack'],
+    ['omits a finite clause', `<i>stack,</i> ${CITATION}; <i>they are piled high</i>`, 'stack'],
+    ['omits a question', `<i>stack,</i> ${CITATION}; <i>why pile it?</i>`, 'stack'],
+    ['omits a discussion', `<i>stack,</i> ${CITATION}; <i>heaping</i> was customary`, 'stack'],
+    [
+      'does not repeat a label',
+      `c. dat., <i>stack,</i> ${CITATION}; c. dat., <i>heap</i>`,
+      '(with dative) stack; heap',
+    ],
     ['omits cognates', `<i>stack,</i> ${CITATION}; cf. Skt. <i>blamati</i>`, 'stack'],
     [
       'keeps a set phrase with its Greek',
@@ -78,6 +100,47 @@ describe('the text of a sense', () => {
     expect(findOutline([formatEntry('βλέμω', formatSense(content))])).toEqual([
       `1 ${expectedText}`,
     ]);
+  });
+});
+
+describe('a sense that is not a plain translation', () => {
+  const NOUN = { headword: 'βλέμος', partOfSpeech: 'noun', gender: 'm' };
+  const BASE_ENTRY = formatEntry(
+    'γλέμη',
+    formatSense('<i>rick</i>'),
+    formatSense('<i>porter</i>', 'II', 2),
+  );
+
+  it.each([
+    ['an introductory noun phrase', 'a kind of <i>stack</i>', 'stack', '1 a kind of stack'],
+    ['a description', `a wood-measure, ${CITATION}`, 'stack', '1 a wood-measure'],
+    ['a synonym', `= γλέμη, ${CITATION}`, 'stack', '1 rick'],
+    ['a later sense of a synonym', `= γλέμη II, ${CITATION}`, 'porter', '1 porter'],
+    ['a derivation', `Dim. of γλέμη, ${CITATION}`, 'small rick', '1 diminutive of γλέμη “rick”'],
+  ])('opens the outline with %s', (_kind, opening, gloss, expectedSense) => {
+    const entry = formatEntry(
+      'βλέμος',
+      ', <gen>ὁ</gen>, ',
+      formatSense(opening),
+      formatSense('<i>a beetle</i>', 'II', 2),
+    );
+
+    expect(findOutline([entry, BASE_ENTRY], { ...NOUN, gloss })).toEqual([
+      expectedSense,
+      '1 a beetle',
+    ]);
+  });
+
+  it.each([
+    ['harbor', ['1 heap', '2 to harbour']],
+    ['heap', ['1 heap']],
+  ])('adds the italics of a remark only if they equal the gloss: %s', (gloss, expectedOutline) => {
+    const entry = formatEntry(
+      'βλέμω',
+      formatSense('<i>heap,</i> among sailors, <i>to harbour</i>'),
+    );
+
+    expect(findOutline([entry], { gloss })).toEqual(expectedOutline);
   });
 });
 
@@ -107,6 +170,16 @@ describe('the outline', () => {
     );
 
     expect(findOutline([entry])).toEqual(['1 stack', '2 (passive) pile up']);
+  });
+
+  it('does not nest one lettered section within another', () => {
+    const entry = formatEntry(
+      'βλέμω',
+      formatSense('Med., <i>stack</i>', 'E'),
+      formatSense('<i>heap</i>', 'F', 2),
+    );
+
+    expect(findOutline([entry])).toEqual(['1 (middle) stack', '1 heap']);
   });
 
   it('gives main senses the case of their lettered heading', () => {
@@ -194,7 +267,10 @@ describe('the choice of entry', () => {
   it('returns the referenced sections in the given order', () => {
     const reference = { headword: 'βλέμω', homograph: 1, sectionPaths: ['II.*', '0'] };
 
-    const senses = createLsjDictionary([VERB_ENTRY]).getSenses(reference, createLemma());
+    const senses = createLsjDictionary([Buffer.from(VERB_ENTRY)]).getSenses(
+      reference,
+      createLemma(),
+    );
 
     expect(formatOutline(senses)).toEqual(['1 (middle) crouch', '2 hide', '1 stack']);
   });

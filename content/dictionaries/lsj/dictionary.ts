@@ -3,31 +3,18 @@ import type { Sense } from '@/lib/lexicon/definitions';
 import { measureSenseOverlap, selectCandidate, type Candidate } from '../selectCandidate';
 import { applySpellingRules } from '../spellingRules';
 import type { Dictionary, EntryReference, LemmaQuery } from '../types';
-import { createCandidate, createNarrowestCandidate, createSubentryCandidate } from './candidates';
-import { createEntryIndex, type EntryIndex, type RawEntry } from './entryIndex';
+import {
+  createNarrowestCandidate,
+  createOwnCandidate,
+  createSubentryCandidate,
+} from './candidates';
+import { createEntryIndex, type EntryIndex } from './entryIndex';
 import { createOutline } from './outline';
-import { parseEntry, type LsjEntry } from './parseEntry';
+import { parseEntry } from './parseEntry';
+import { createReferencedCandidate, prependReferencedSense } from './referencedSenses';
 import { findCrossReferences } from './references';
-import { readSenses } from './senses';
+import { readOwnSenses, readSenses } from './senses';
 import { ADJECTIVE_RULES, createLooseKey, DIALECT_RULES, VERB_RULES } from './spellings';
-
-/** Returns a candidate for each entry to which `rawEntry` refers for its senses. */
-function readReferencedCandidates(
-  entryIndex: EntryIndex,
-  rawEntry: RawEntry,
-  entry: LsjEntry,
-  lemma: LemmaQuery,
-): Candidate[] {
-  return findCrossReferences(entryIndex, rawEntry, entry).map(({ target, isSynonym }) => ({
-    ...createNarrowestCandidate(
-      parseEntry(target.xml),
-      lemma,
-      isSynonym ? 'indirect' : 'tentative',
-    ),
-    // A synonym may have another gender, as δρεπάνη has for δρέπανον.
-    hasGrammarConflict: false,
-  }));
-}
 
 function listSpellings({ headword }: LemmaQuery): string[] {
   return [headword, ...applySpellingRules([headword], DIALECT_RULES)];
@@ -37,10 +24,12 @@ function findOwnCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candidate
   return listSpellings(lemma)
     .flatMap(entryIndex.findByHeadword)
     .flatMap((rawEntry) => {
-      const entry = parseEntry(rawEntry.xml);
+      const entry = parseEntry(rawEntry.xmlBytes);
+      const candidate = createOwnCandidate(entry, lemma);
+      const references = findCrossReferences(entryIndex, rawEntry, entry);
       return [
-        createCandidate(entry, lemma, 'direct'),
-        ...readReferencedCandidates(entryIndex, rawEntry, entry, lemma),
+        { ...candidate, senses: prependReferencedSense(candidate.senses, references, lemma) },
+        ...references.map((reference) => createReferencedCandidate(reference, lemma)),
       ];
     });
 }
@@ -52,10 +41,12 @@ function findVerbCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candidat
     ...lemma.alternativeHeadwords,
   ];
   return [...new Set(headwords)].flatMap(entryIndex.findByHeadword).flatMap((rawEntry) => {
-    const entry = parseEntry(rawEntry.xml);
+    const entry = parseEntry(rawEntry.xmlBytes);
     return [
       createNarrowestCandidate(entry, lemma, 'indirect'),
-      ...readReferencedCandidates(entryIndex, rawEntry, entry, lemma),
+      ...findCrossReferences(entryIndex, rawEntry, entry).map((reference) =>
+        createReferencedCandidate(reference, lemma),
+      ),
     ];
   });
 }
@@ -64,7 +55,9 @@ function findVerbCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candidat
 function findAdjectiveCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candidate[] {
   return applySpellingRules(listSpellings(lemma).map(createLooseKey), ADJECTIVE_RULES)
     .flatMap(entryIndex.findByLooseHeadword)
-    .map(({ xml }) => createSubentryCandidate(parseEntry(xml), lemma, 'tentative'));
+    .map(({ xmlBytes }) =>
+      createSubentryCandidate(readSenses(parseEntry(xmlBytes), lemma), lemma, 'tentative'),
+    );
 }
 
 /** Looks in the entries that list the lemma as a variant, or that differ from it in accent. */
@@ -78,7 +71,7 @@ function findVariantCandidates(entryIndex: EntryIndex, lemma: LemmaQuery): Candi
   ]);
   return [...rawEntries]
     .filter(({ headword }) => !spellings.includes(headword))
-    .map(({ xml }) => createNarrowestCandidate(parseEntry(xml), lemma, 'tentative'))
+    .map(({ xmlBytes }) => createNarrowestCandidate(parseEntry(xmlBytes), lemma, 'tentative'))
     .filter(({ hasGrammarConflict }) => !hasGrammarConflict);
 }
 
@@ -100,7 +93,7 @@ function findSenses(entryIndex: EntryIndex, lemma: LemmaQuery): Sense[] {
 function getSenses(entryIndex: EntryIndex, reference: EntryReference, lemma: LemmaQuery): Sense[] {
   const { headword, homograph, sectionPaths } = reference;
   const rawEntry = entryIndex.findByHeadword(headword)[homograph - 1];
-  const senses = rawEntry ? readSenses(parseEntry(rawEntry.xml)) : [];
+  const senses = rawEntry ? readOwnSenses(parseEntry(rawEntry.xmlBytes), lemma) : [];
   const selectedSenses = sectionPaths.flatMap((path) =>
     senses.filter(({ sectionPath }) => matchesPath(sectionPath, path)),
   );
@@ -115,7 +108,7 @@ function matchesPath(sectionPath: string, pathPattern: string): boolean {
 }
 
 /** `xmlFiles` are the TEI files of the dictionary, in alphabetical order. */
-export function createLsjDictionary(xmlFiles: string[]): Dictionary {
+export function createLsjDictionary(xmlFiles: Buffer[]): Dictionary {
   const entryIndex = createEntryIndex(xmlFiles);
   return {
     findSenses: (lemma) => findSenses(entryIndex, lemma),

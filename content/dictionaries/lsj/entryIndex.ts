@@ -5,7 +5,10 @@ export interface RawEntry {
   /** The position of the entry in the dictionary. */
   index: number;
   headword: string;
-  xml: string;
+  /** Other spellings and subordinate headwords. */
+  variants: string[];
+  /** UTF-8, which takes half the memory of a string that contains Greek. */
+  xmlBytes: Buffer;
 }
 
 type EntryFinder = (spelling: string) => RawEntry[];
@@ -20,20 +23,42 @@ export interface EntryIndex {
   findByVariant: EntryFinder;
 }
 
-const HEADWORD_PATTERN = /<head[^>]*>([^<]*)/;
-const VARIANT_PATTERN = /<orth[^>]*>([^<]*)/g;
+const ENTRY_START_TAG = Buffer.from('<div2');
+const ENTRY_END_TAG = Buffer.from('</div2>');
+const HEADWORD_START_TAG = Buffer.from('<head');
+const VARIANT_START_TAG = Buffer.from('<orth');
 
-function splitEntries(fileXml: string): string[] {
-  const chunks = fileXml.split('</div2>').slice(0, -1);
-  return chunks.map((chunk) => `${chunk.slice(chunk.indexOf('<div2'))}</div2>`);
+function findAllIndexes(bytes: Buffer, tag: Buffer): number[] {
+  const indexes: number[] = [];
+  for (let index = bytes.indexOf(tag); index >= 0; index = bytes.indexOf(tag, index + 1)) {
+    indexes.push(index);
+  }
+  return indexes;
+}
+
+function splitEntries(fileBytes: Buffer): Buffer[] {
+  return findAllIndexes(fileBytes, ENTRY_START_TAG).map((startIndex) => {
+    const endIndex = fileBytes.indexOf(ENTRY_END_TAG, startIndex) + ENTRY_END_TAG.length;
+    return fileBytes.subarray(startIndex, endIndex);
+  });
+}
+
+/** Returns the leading text of each element that opens with `startTag`. */
+function readElementTexts(xmlBytes: Buffer, startTag: Buffer): string[] {
+  return findAllIndexes(xmlBytes, startTag).map((tagIndex) => {
+    const textIndex = xmlBytes.indexOf('>', tagIndex) + 1;
+    return xmlBytes.toString('utf8', textIndex, xmlBytes.indexOf('<', textIndex));
+  });
+}
+
+function createRawEntry(xmlBytes: Buffer, index: number): RawEntry {
+  const [headword = ''] = readElementTexts(xmlBytes, HEADWORD_START_TAG);
+  const variants = readElementTexts(xmlBytes, VARIANT_START_TAG);
+  return { index, headword, variants, xmlBytes };
 }
 
 function listHeadwords({ headword }: RawEntry): string[] {
   return headword.split(', ');
-}
-
-function listVariants({ xml }: RawEntry): string[] {
-  return [...xml.matchAll(VARIANT_PATTERN)].map(([, variant = '']) => variant);
 }
 
 function createFinder(
@@ -50,14 +75,12 @@ function createFinder(
   return (spelling) => entriesByKey.get(createKey(spelling)) ?? [];
 }
 
-export function createEntryIndex(xmlFiles: string[]): EntryIndex {
-  const entries = xmlFiles
-    .flatMap(splitEntries)
-    .map((xml, index) => ({ index, headword: HEADWORD_PATTERN.exec(xml)?.[1] ?? '', xml }));
+export function createEntryIndex(xmlFiles: Buffer[]): EntryIndex {
+  const entries = xmlFiles.flatMap(splitEntries).map(createRawEntry);
   return {
     entries,
     findByHeadword: createFinder(entries, listHeadwords, createExactKey),
     findByLooseHeadword: createFinder(entries, listHeadwords, createLooseKey),
-    findByVariant: createFinder(entries, listVariants, createExactKey),
+    findByVariant: createFinder(entries, ({ variants }) => variants, createExactKey),
   };
 }

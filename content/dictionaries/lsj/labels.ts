@@ -90,7 +90,7 @@ const SUBJECT_PATTERN =
 
 /** Common nouns that LSJ capitalizes in a subject. */
 const CATEGORY_WORD_PATTERN =
-  /\b(?:of|place|time|space|person|thing|number|degree|size|manner|motion|position|quantity|material|cause|origin|present|future|past|poet|state|sequence|condition|distance|quality|qualities)s?\b/gi;
+  /\b(?:of|place|time|space|person|thing|number|degree|size|manner|motion|position|quantity|material|cause|origin|present|future|past|poet|state|sequence|condition|distance|quality|qualities|object|comparison|measure|age|verb|preference|motive|rank|relationship|value|importance|consequence|countries|star|sound|order|art)s?\b/gi;
 
 function findLabel(table: LabelTable, text: string): string | undefined {
   return table.find(([pattern]) => pattern.test(text))?.[1];

@@ -35,11 +35,6 @@ function removeRedundantLabels(senses: LabeledSense[], partOfSpeech: PartOfSpeec
   });
 }
 
-/** A question under a verb or a noun translates an example, not the headword. */
-function isTranslatedQuestion({ text }: LabeledSense, partOfSpeech: PartOfSpeech): boolean {
-  return (partOfSpeech === 'verb' || partOfSpeech === 'noun') && /^[^;]*\?/.test(text);
-}
-
 /** Returns a two-level outline, in which the first sense of each division is the main sense. */
 export function createOutline(senses: LabeledSense[], partOfSpeech: PartOfSpeech): Sense[] {
   const outline: Sense[] = [];
@@ -48,7 +43,7 @@ export function createOutline(senses: LabeledSense[], partOfSpeech: PartOfSpeech
   let subsenseCount = 0;
   for (const sense of removeRedundantLabels(senses, partOfSpeech)) {
     const labeledText = formatLabels(sense.labels) + sense.text;
-    if (seenTexts.has(labeledText) || isTranslatedQuestion(sense, partOfSpeech)) continue;
+    if (seenTexts.has(labeledText)) continue;
     seenTexts.add(labeledText).add(sense.text);
 
     if (sense.divisionIndex !== mainSense?.divisionIndex) {

@@ -17,11 +17,30 @@ export interface LsjEntry {
   sections: LsjSection[];
 }
 
-const CITATION_TAGS = new Set(['bibl', 'author', 'title', 'date', 'placeName']);
+/** Citations are most of the markup, so they are replaced before the XML is parsed. */
+const CITATION_PATTERN = /<(bibl|author|title|date|placeName)\b[^>]*(?<!\/)>.*?<\/\1>/gs;
+const ITALIC_ELEMENT_PATTERN = /<i>.*?<\/i>/gs;
+const FOREIGN_TAG_PATTERN = /<\/?foreign[^>]*>/g;
 const ITALIC_RUN_PATTERN = /[^\s,;:—()[\]](?:[^,;:—()[\]]*[^\s,;:—()[\]])?/g;
 /** Greek question marks and colons inside a Greek phrase, which must not end a clause. */
 const INNER_DELIMITER_PATTERN = /[;:—](?=.*\p{L})/gu;
 const INNERMOST_BRACKETS_PATTERN = /\([^()]*\)|\[[^[\]§]*\]/g;
+/** A number within a translation that is set in roman type, or split at its thousands separator. */
+const ROMAN_NUMBER_PATTERN = /›( \d+ |(?<=\d›),(?=‹\d{3}))‹/g;
+/** A section that describes a thing without translating it, as in "a corn-measure, §". */
+const DESCRIPTION_PATTERN = /^(?:an?|(?:kind|sort|species) of) [a-z’ -]+(?=, §)/;
+
+/** Tells whether `sectionNumber` is that of a top-level division: A, B and so on. */
+export function isLetteredSection(sectionNumber: string): boolean {
+  return /^[A-H]$/.test(sectionNumber);
+}
+
+/** Empties each citation, and makes the Greek within a translation part of its italics. */
+function simplifyMarkup(entryXml: string): string {
+  return entryXml
+    .replace(CITATION_PATTERN, '<bibl/>')
+    .replace(ITALIC_ELEMENT_PATTERN, (element) => element.replace(FOREIGN_TAG_PATTERN, ''));
+}
 
 function removeBrackets(text: string): string {
   const shortenedText = text.replace(INNERMOST_BRACKETS_PATTERN, ' ');
@@ -29,11 +48,16 @@ function removeBrackets(text: string): string {
 }
 
 function normalizeMarkedText(markedText: string): string {
-  return removeBrackets(markedText).replaceAll('ʼ', '’').replace(/\s+/g, ' ').trim();
+  return removeBrackets(markedText)
+    .replaceAll('ʼ', '’')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(ROMAN_NUMBER_PATTERN, '$1')
+    .replace(DESCRIPTION_PATTERN, '‹$&›');
 }
 
 /** Parses one `<div2>` element. Parenthetical remarks are omitted. */
-export function parseEntry(entryXml: string): LsjEntry {
+export function parseEntry(xmlBytes: Buffer): LsjEntry {
   const preamble: LsjSection = { depth: 0, number: '', markedText: '' };
   const sections: LsjSection[] = [];
   const openTags: string[] = [];
@@ -42,15 +66,18 @@ export function parseEntry(entryXml: string): LsjEntry {
   const parser = new SaxesParser({ position: false, xmlns: false });
   parser.on('opentag', ({ name, attributes }) => {
     openTags.push(name);
-    if (CITATION_TAGS.has(name)) section.markedText += '§';
+    if (name === 'bibl') section.markedText += '§';
     if (name === 'sense') {
-      section = { depth: Number(attributes.level), number: attributes.n ?? '', markedText: '' };
+      const number = attributes.n ?? '';
+      // The markup wrongly nests the sections after E within it.
+      const depth = isLetteredSection(number) ? 1 : Number(attributes.level);
+      section = { depth, number, markedText: '' };
       sections.push(section);
     }
   });
   parser.on('closetag', () => openTags.pop());
   parser.on('text', (text) => {
-    if (openTags.some((name) => name === 'head' || CITATION_TAGS.has(name))) return;
+    if (openTags.includes('head')) return;
     if (openTags.includes('quote')) {
       section.markedText += text.replace(/[;:—]/g, '');
     } else if (openTags.includes('foreign')) {
@@ -61,7 +88,7 @@ export function parseEntry(entryXml: string): LsjEntry {
       section.markedText += text;
     }
   });
-  parser.write(entryXml).close();
+  parser.write(simplifyMarkup(xmlBytes.toString())).close();
 
   return {
     preamble: normalizeMarkedText(preamble.markedText),

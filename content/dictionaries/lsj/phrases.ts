@@ -1,3 +1,5 @@
+import { removeTrailer } from './trailers';
+
 const ABBREVIATION_EXPANSIONS: Record<string, string> = {
   'esp.': 'especially',
   'freq.': 'often',
@@ -14,35 +16,32 @@ const ABBREVIATION_EXPANSIONS: Record<string, string> = {
 const ABBREVIATION_PATTERN = /\b(?:i\. ?e|[a-z]+)\./g;
 const ELLIPSIS_PATTERN = /\s*\.(?: ?\.)+/g;
 
-/** Each pattern matches the start of something that follows a translation and is not part of it. */
-const TRAILER_PATTERNS = {
-  /** A Greek word is kept where it completes the English, as in "member of a φράτρα". */
-  greek:
-    /(?<![\p{Script=Greek}\p{M}])(?!(?<=\b(?:an?|the|of|for›)›? )\p{Script=Greek}{3,}(?: ?§| ?$| [a-z‹]))-?\p{Script=Greek}/u,
-  citation: /[§=\d([\])*<>]/,
-  abbreviation: /\b[A-Za-z-]+\.(?![^‹]*›|$)/,
-  finalAbbreviation:
-    /\b(?:[A-Z][a-z]*|etc|cf|al|abs|pl|sg|c|v|nom|gen|dat|acc|inf|part|neg|opp|sq|foreg|pers|poet|dub|ib|fem|masc|neut|infr|supr)\.$/,
-  /** Roman text with no further italics. */
-  commentary:
-    /(?:(?<=[?!.]›)|\b(?:especially|often|usually|sometimes|mostly|hence|used|first in|only in|as in|but|whether)\b)[^‹›]*$/,
-};
+/** The section of another entry, as in "part covered by the θώραξ I". */
+const SECTION_NUMBER_PATTERN = /(?<=\p{Script=Greek}) (?:[IV]+(?:\. ?\d)?|\d)(?=›|$)/gu;
+/** A comma that is not a thousands separator. */
+const PHRASE_SEPARATOR_PATTERN = /,(?!\d{3})/;
 
-/** Roman words that are left dangling when the trailer is cut off. */
-const DANGLING_WORDS_PATTERN =
-  /(?:\s+(?:an?|the|of|in|as|or|and|with|by|for|from|to|at|on|like|so|also|only|once|first|always|probably|perhaps|properly|figuratively|that is,|found|joined|coupled|called|is|which))+\s*$/;
 /** The roman words with which a translation may start. Any others make the phrase a remark. */
 const OPENING_PATTERN =
   /^(?:(?:or|and|an?|the|any|to|be|that is,|especially|perhaps|probably|hence|generally|so|also|kind of|sort of) )*‘?‹/;
 /** A verb that means nothing without the Greek word after it, as in "‹to be› ἄρχων". */
 const INCOMPLETE_PHRASE_PATTERN =
   /^‹(?:to )?(?:be|become|make|act as|serve as|one who is)› (?!τι)\p{Script=Greek}/u;
+/** Italics that need the Greek after them, as in "‹the conduct of a καλὸς κἀγαθός›". */
+const GREEK_COMPLEMENT_PATTERN = /‹[^›]*\b(?:an?|the|of|as|be|one’s) (?!τι)\p{Script=Greek}/u;
+const UNCLOSED_ITALICS_PATTERN = /‹[^›]*$/;
+/** Italics in a sentence about the word, in a metrical scheme or in an abbreviated title. */
+const DISCUSSION_PATTERN =
+  /^the (?:sense|notion) |^‹?the ‹?\w+› often |›(?: of \w+)? was\b|⏑|^‹[A-Z]{2}/;
 /** LSJ renders some senses in Latin, which it sets in italics like its English. */
 const LATIN_WORDS = new Set(
-  `adsum auspicium cerniculum coire collatio delitesco exceptio habet indutus inire legatus librarius
-  litterularum membrum milites muliebre muliebria ordinarius pathicus praetorius pudenda pudendum
-  qualiter quis refellere responsum scalpsit scribere sensu sirimpio subula symphoniae titubo tumix
-  venenum versum volumen votum vulgus`.split(/\s+/),
+  `adsum auspicium cerniculum coire collatio consilii defunctus delitesco equester erectio exceptio
+  exonerare fascinum habet indutus inire lectio legatus librarius litterularum membrum milites
+  militum muliebre muliebria ordinarius pathicus peregrinorum praeputii praetorius pudenda pudendum
+  pueros qualiter quintana quis refellere responsum sacer scalpsit scribere sensu sirimpio
+  stratioticum subula symphoniae titubo tumix venenum versum vitium volumen votum vulgus`.split(
+    /\s+/,
+  ),
 );
 
 function expandAbbreviations(text: string): string {
@@ -52,20 +51,12 @@ function expandAbbreviations(text: string): string {
   );
 }
 
-function removeTrailer(phrase: string): string {
-  const trailerIndexes = Object.values(TRAILER_PATTERNS)
-    .map((pattern) => phrase.search(pattern))
-    .filter((index) => index >= 0);
-  if (trailerIndexes.length === 0) return phrase;
-  return phrase.slice(0, Math.min(...trailerIndexes)).replace(DANGLING_WORDS_PATTERN, '');
-}
-
 function convertToPlainText(phrase: string): string {
   return phrase
     .replace(/[‹›]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/\s+|(?<=…)(?=\w)/g, ' ')
     .replace(/ (?=[?!])|^[ .…-]+|[ .…]+$/g, '')
-    .replace(/(?: (?:an?|the|or|and|that is,))+$/, '');
+    .replace(/(?:(?<!…) (?:an?|the|or|and|that is,))+$/, '');
 }
 
 /**
@@ -74,14 +65,20 @@ function convertToPlainText(phrase: string): string {
  */
 export function readPhrases(markedText: string): string[] {
   const phrases: string[] = [];
-  for (const markedPhrase of markedText.split(',')) {
-    const fullPhrase = expandAbbreviations(markedPhrase.replace(ELLIPSIS_PATTERN, ' …')).trim();
+  for (const markedPhrase of markedText.split(PHRASE_SEPARATOR_PATTERN)) {
+    const fullPhrase = expandAbbreviations(markedPhrase.replace(ELLIPSIS_PATTERN, ' …'))
+      .trim()
+      .replace(SECTION_NUMBER_PATTERN, '');
     const phrase = removeTrailer(fullPhrase);
-    const isRemark = phrases.length > 0 && !OPENING_PATTERN.test(phrase);
+    const isRemark =
+      DISCUSSION_PATTERN.test(phrase) || (phrases.length > 0 && !OPENING_PATTERN.test(phrase));
     const text = convertToPlainText(phrase);
     const isFragment = INCOMPLETE_PHRASE_PATTERN.test(fullPhrase);
     if (isRemark || isFragment || !/‹.*[A-Za-z]/.test(phrase)) break;
-    if (!text.split(' ').some((word) => LATIN_WORDS.has(word))) phrases.push(text);
+    const lacksComplement =
+      UNCLOSED_ITALICS_PATTERN.test(phrase) && GREEK_COMPLEMENT_PATTERN.test(fullPhrase);
+    const isLatin = text.split(' ').some((word) => LATIN_WORDS.has(word));
+    if (!lacksComplement && !isLatin) phrases.push(text);
     if (phrase !== fullPhrase) break;
   }
   return phrases;

@@ -7,11 +7,19 @@ export interface CrossReference {
   target: RawEntry;
   /** False if the target may be a related word with other senses, as in "Adv. of σοφός". */
   isSynonym: boolean;
+  /** True for "= X" and "= X I", by which the entry's first sense is that of the target. */
+  sharesFirstSense: boolean;
+  /** How the entry's word is formed from the target, such as "feminine of". */
+  derivation: string | undefined;
 }
 
 /** "foreg." and "sq." are the preceding and the following entry. */
 const REFERENCE_PATTERN =
-  /(=|\bv\.(?: sub)?|\bfor|\bof|\bfrom) ?(\p{Script=Greek}[\p{Script=Greek}\p{M}]+|foreg\.|sq\.)( [IV\d])?/gu;
+  /(=|\bv\.(?: sub)?|\bfor|\b(?:(?:[Ff]em|Dim)\. )?of|\bfrom) ?(\p{Script=Greek}[\p{Script=Greek}\p{M}]+|foreg\.|sq\.)(?: ([IV\d]+))?/gu;
+const DERIVATIONS: Record<string, string> = {
+  'fem. of': 'feminine of',
+  'dim. of': 'diminutive of',
+};
 const ENDING_LENGTH = 2;
 
 function findTargets(entryIndex: EntryIndex, { index }: RawEntry, targetName: string): RawEntry[] {
@@ -31,20 +39,25 @@ export function findCrossReferences(
   entry: LsjEntry,
 ): CrossReference[] {
   const firstSection = entry.sections[0]?.markedText ?? '';
-  if ([entry.preamble, firstSection].flatMap(readTranslations).length > 0) return [];
   const opening = `${entry.preamble} ${getHeading(firstSection)}`;
-  return [...opening.matchAll(REFERENCE_PATTERN)].flatMap(
-    ([, marker, targetName = '', sectionNumber]) => {
-      const targets = findTargets(entryIndex, rawEntry, targetName);
-      const namesWholeEntry = targets.length === 1 && sectionNumber === undefined;
-      const isDerivation = marker === 'of' || marker === 'from';
-      return targets.map((target) => ({
-        target,
-        isSynonym:
-          namesWholeEntry &&
-          !isDerivation &&
-          (marker === '=' || getEnding(target) === getEnding(rawEntry)),
-      }));
-    },
-  );
+  const matches = [...opening.matchAll(REFERENCE_PATTERN)];
+  if (matches.length === 0) return [];
+  const [firstClause = ''] = firstSection.split('§', 1);
+  if ([entry.preamble, firstClause].flatMap(readTranslations).length > 0) return [];
+
+  return matches.flatMap(([, marker = '', targetName = '', sectionNumber]) => {
+    const targets = findTargets(entryIndex, rawEntry, targetName);
+    const namesWholeEntry = targets.length === 1 && sectionNumber === undefined;
+    const isDerivation = marker.endsWith('of') || marker === 'from';
+    return targets.map((target) => ({
+      target,
+      isSynonym:
+        namesWholeEntry &&
+        !isDerivation &&
+        (marker === '=' || getEnding(target) === getEnding(rawEntry)),
+      sharesFirstSense:
+        marker === '=' && targets.length === 1 && /^[I1]?$/.test(sectionNumber ?? ''),
+      derivation: DERIVATIONS[marker.toLowerCase()],
+    }));
+  });
 }

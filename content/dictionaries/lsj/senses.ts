@@ -1,6 +1,9 @@
+import { measureSenseOverlap } from '../selectCandidate';
+import type { LemmaQuery } from '../types';
+import { isExampleTranslation } from './examples';
 import { formatLabels, inheritLabels, readLabels, type Labels } from './labels';
-import type { LsjEntry, LsjSection } from './parseEntry';
-import { getHeading, readTranslations, type Translation } from './translations';
+import { isLetteredSection, type LsjEntry, type LsjSection } from './parseEntry';
+import { findItalicGloss, getHeading, readTranslations, type Translation } from './translations';
 
 /** A sense before its labels are formatted. */
 export interface LabeledSense {
@@ -22,6 +25,15 @@ interface Heading {
   labels: Labels;
 }
 
+/** A section with its position in the entry. */
+interface LocatedSection extends Pick<LabeledSense, 'sectionPath' | 'divisionIndex'> {
+  markedText: string;
+  /** The headings of the enclosing sections. */
+  parents: Heading[];
+  /** `parents`, followed by the section's own heading if it is numbered. */
+  headings: Heading[];
+}
+
 const MAIN_DIVISION_DEPTH = 2;
 /** The path of the text before the first numbered section. */
 const OPENING_SECTION_PATH = '0';
@@ -36,23 +48,34 @@ function hasSameGrammar(first: Labels, second: Labels): boolean {
 function joinTranslations(translations: Translation[]): string {
   const seenPhrases = new Set<string>();
   const parts: string[] = [];
+  let previousLabelText = '';
   for (const { labels, idiom, phrases } of translations) {
     const newPhrases = [...new Set(phrases)].filter((phrase) => !seenPhrases.has(phrase));
     if (newPhrases.length === 0 || parts.join('; ').length >= TARGET_SENSE_LENGTH) continue;
     newPhrases.forEach((phrase) => seenPhrases.add(phrase));
     const { usage, subject, construction } = labels;
-    const prefix = parts.length === 0 ? '' : formatLabels({ usage, subject, construction });
+    const labelText = formatLabels({ usage, subject, construction });
+    const prefix = parts.length === 0 || labelText === previousLabelText ? '' : labelText;
+    previousLabelText = labelText;
     parts.push(`${prefix}${idiom ? `${idiom}: ` : ''}${newPhrases.join(', ')}`);
   }
   return parts.join('; ');
 }
 
-/** Groups a section's translations by voice and word class. An idiom must open the section. */
-function groupTranslations(markedText: string): { first: Translation; text: string }[] {
+/** Returns the translations of the headword in `section`. An idiom must open the section. */
+function readHeadwordTranslations(
+  { markedText, headings }: LocatedSection,
+  { partOfSpeech }: LemmaQuery,
+): Translation[] {
   const [opening = ''] = markedText.split('§', 1);
-  const translations = readTranslations(markedText).filter(
-    ({ idiom }) => idiom === undefined || opening.includes(idiom),
-  );
+  const wordClass = headings.at(-1)?.labels.wordClass;
+  return readTranslations(markedText)
+    .filter(({ idiom }) => idiom === undefined || opening.includes(idiom))
+    .filter((translation) => !isExampleTranslation(translation, partOfSpeech, wordClass));
+}
+
+/** Groups `translations` by voice and word class. */
+function groupTranslations(translations: Translation[]): { first: Translation; text: string }[] {
   return translations.flatMap((translation) => {
     const group = translations.filter(({ labels }) => hasSameGrammar(labels, translation.labels));
     return group[0] === translation ? [{ first: translation, text: joinTranslations(group) }] : [];
@@ -66,14 +89,13 @@ function readSectionHeading(
   const text = getHeading(markedText);
   const { voice, wordClass, construction } = readLabels(text);
   // Only a lettered heading, such as "B. WITH DAT.", gives the construction of its subsections.
-  const isLettered = /^[A-H]$/.test(number);
+  const isLettered = isLetteredSection(number);
   const labels = { voice, wordClass, construction: isLettered ? construction : undefined };
   return { depth, number, text, labels: inheritLabels(labels, inheritedLabels) };
 }
 
-/** Returns the senses of `entry`, each with the labels of the headings that enclose it. */
-export function readSenses(entry: LsjEntry): LabeledSense[] {
-  const senses: LabeledSense[] = [];
+function locateSections(entry: LsjEntry): LocatedSection[] {
+  const sections: LocatedSection[] = [];
   let headings: Heading[] = [];
   let divisionIndex = 0;
   for (const section of [{ depth: 1, number: '', markedText: entry.preamble }, ...entry.sections]) {
@@ -82,20 +104,62 @@ export function readSenses(entry: LsjEntry): LabeledSense[] {
     const isNumbered = /\w/.test(section.number);
     headings = isNumbered ? [...parents, readSectionHeading(section, inheritedLabels)] : parents;
     if (section.depth <= MAIN_DIVISION_DEPTH) divisionIndex += 1;
+    const sectionPath = headings.map(({ number }) => number).join('.') || OPENING_SECTION_PATH;
+    sections.push({
+      sectionPath,
+      divisionIndex,
+      markedText: section.markedText,
+      parents,
+      headings,
+    });
+  }
+  return sections;
+}
 
-    for (const [index, { first, text }] of groupTranslations(section.markedText).entries()) {
+function readSectionSenses(section: LocatedSection, lemma: LemmaQuery): LabeledSense[] {
+  const { sectionPath, divisionIndex, parents, headings } = section;
+  return groupTranslations(readHeadwordTranslations(section, lemma)).map(
+    ({ first, text }, index) => {
       // A section's own heading governs only its first sense: later ones change voice or class.
       const governingHeadings = index === 0 ? headings : parents;
-      senses.push({
-        sectionPath: headings.map(({ number }) => number).join('.') || OPENING_SECTION_PATH,
+      return {
+        sectionPath,
         divisionIndex,
         labels: inheritLabels(first.labels, governingHeadings.at(-1)?.labels ?? {}),
         context: [...governingHeadings.map((heading) => heading.text), first.introduction].join(
           ' ',
         ),
         text,
-      });
+      };
+    },
+  );
+}
+
+/** Returns the senses of `entry`, each with the labels of the headings that enclose it. */
+export function readSenses(entry: LsjEntry, lemma: LemmaQuery): LabeledSense[] {
+  return locateSections(entry).flatMap((section) => readSectionSenses(section, lemma));
+}
+
+/**
+ * Like `readSenses`, for the lemma's own entry. LSJ sometimes gives a common sense only within a
+ * remark or an example. Such italics are added where they equal a sense of the lemma's gloss.
+ */
+export function readOwnSenses(entry: LsjEntry, lemma: LemmaQuery): LabeledSense[] {
+  const sections = locateSections(entry).map((section) => ({
+    ...section,
+    senses: readSectionSenses(section, lemma),
+  }));
+  const listSenses = (): LabeledSense[] => sections.flatMap(({ senses }) => senses);
+  for (const glossSense of lemma.gloss.split(', ')) {
+    if (measureSenseOverlap(glossSense, listSenses()) > 0) continue;
+    for (const { sectionPath, divisionIndex, markedText, headings, senses } of sections) {
+      const text = findItalicGloss(markedText, glossSense);
+      if (text === undefined) continue;
+      const labels = headings.at(-1)?.labels ?? {};
+      // Index 1 is after the section's main sense and before those of other voices.
+      senses.splice(1, 0, { sectionPath, divisionIndex, labels, context: '', text });
+      break;
     }
   }
-  return senses;
+  return listSenses();
 }

@@ -85,6 +85,17 @@ function readClause(clause: string): Translation | null {
   return phrases.length === 0 ? null : interpretGreek({ labels, introduction, phrases }, body);
 }
 
+/** Folds "to honour" and "an arm-pit" into the spellings of a gloss: "honor", "armpit". */
+function createGlossKey(text: string): string {
+  return text.replace(/^(?:to|an?|the|one’s) |-(?=\w)/g, '').replace(/(?<=[a-z]{2})our/, 'or');
+}
+
+/** Returns the first italic phrase of `markedText` that equals `glossSense`. */
+export function findItalicGloss(markedText: string, glossSense: string): string | undefined {
+  const glossKey = createGlossKey(glossSense);
+  return markedText.match(/(?<=‹)[^›]*/g)?.find((phrase) => createGlossKey(phrase) === glossKey);
+}
+
 /** Returns the start of `markedText`, before any translation or citation. */
 export function getHeading(markedText: string): string {
   const [heading = ''] = markedText.split(/[‹§;:—]/, 1);
@@ -96,7 +107,7 @@ function readPassage(passage: string): Translation[] {
   const translations: Translation[] = [];
   let continuesExample = false;
   // A semicolon between Greek and italics is a Greek question mark.
-  for (const clause of passage.split(/:|(?<!\p{Script=Greek}[ .]*);|;(?! ?‹)/u)) {
+  for (const clause of passage.split(/:|;(?<!\p{Script=Greek}[ .]*;)|;(?! ?‹)/u)) {
     const translation: Translation | null = continuesExample ? null : readClause(clause.trim());
     if (translation) {
       const labels = inheritLabels(translation.labels, { voice, wordClass });
@@ -114,5 +125,8 @@ function readPassage(passage: string): Translation[] {
  * a section, a dash or "Adv." starts a passage on another voice or word class.
  */
 export function readTranslations(markedText: string): Translation[] {
-  return markedText.split(/—|[.§] (?=Adv\.)/).flatMap((passage) => readPassage(passage.trim()));
+  return markedText
+    .split(/—|[.§] (?=Adv\.)/)
+    .filter((passage) => passage.includes('‹'))
+    .flatMap((passage) => readPassage(passage.trim()));
 }

@@ -32,6 +32,12 @@ it.each([
   ['stack<ref>{{R:Book}}</ref><!-- check --> {{C|el|Wood}}', 'stack'],
   ['{{diminutive of|el|βλέμα|t=stack}}', 'diminutive of βλέμα “stack”'],
   ['{{l-UK-US|stack|ise}}; {{l-UK-US|stacque|stack}}', 'stackise; stacque, stack'],
+  ['{{diminutive of|el|βλέμα|gloss=stack}}', 'diminutive of βλέμα “stack”'],
+  ['{{alt form|el|βλέμας|t=stack}}', 'stack'],
+  ['stack,heap (in idioms:)', 'stack, heap (in idioms)'],
+  ['stack (for declension see {{m|el|βλέμα}})', 'stack'],
+  ['stack see {{m|el|βλέμα}}', 'stack'],
+  ['(ο ~) stack', '(ο βλέμος) stack'],
 ])('renders %s as plain text', (wikitext, expectedText) => {
   expect(findOutline({ βλέμος: formatPage('===Noun===', `# ${wikitext}`) })).toEqual([
     `1 ${expectedText}`,
@@ -48,6 +54,39 @@ it('keeps subsenses and omits examples and inflections', () => {
   );
 
   expect(findOutline({ βλέμος: page })).toEqual(['1 stack', '2 woodpile']);
+});
+
+it('omits a line that only points to another page', () => {
+  const page = formatPage('===Noun===', '# stack', '# for the village, see {{m|el|Βλέμος}}');
+
+  expect(findOutline({ βλέμος: page })).toEqual(['1 stack']);
+});
+
+it('omits a sense that another section of the word repeats', () => {
+  const page = formatPage('===Adverb===', '# atop', '===Preposition===', '# atop');
+
+  expect(findOutline({ βλέμος: page }, { partOfSpeech: 'other' })).toEqual(['1 atop']);
+});
+
+it.each([
+  ['I stack, I heap', 'to stack, to heap'],
+  ['I am stacked', 'to be stacked'],
+  ['I can stack', 'I can stack'],
+])('renders the verb sense "%s" as "%s"', (wikitext, expectedText) => {
+  const page = formatPage('===Verb===', `# ${wikitext}`);
+
+  expect(findOutline({ βλέμω: page }, { headword: 'βλέμω', partOfSpeech: 'verb' })).toEqual([
+    `1 ${expectedText}`,
+  ]);
+});
+
+it('translates the base word of a derivation from its own page', () => {
+  const pages = {
+    βλέμος: formatPage('===Noun===', '# {{diminutive of|el|βλέμα}}'),
+    βλέμα: formatPage('===Noun===', '# {{lb|el|farming}} rick'),
+  };
+
+  expect(findOutline(pages)).toEqual(['1 diminutive of βλέμα “rick”']);
 });
 
 it('reads only the Modern Greek part of a page', () => {

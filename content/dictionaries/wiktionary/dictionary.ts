@@ -15,6 +15,9 @@ const VERB_TITLE_RULES: SpellingRule[] = [
   [/ει$/, 'ω'],
 ];
 
+/** A sense that only names a base word, as in "diminutive of σπίτι". */
+const BARE_DERIVATION_PATTERN = /^[a-z ]+ of (\p{Script=Greek}+)$/u;
+
 function matchesGrammar(section: WordSection, { partOfSpeech, gender }: LemmaQuery): boolean {
   const matchesGender =
     gender === null || section.genders.length === 0 || section.genders.includes(gender);
@@ -29,7 +32,10 @@ function getHomographSenses(
 ): Sense[] {
   return sections
     .filter((section) => section.homograph === homograph && matchesGrammar(section, lemma))
-    .flatMap((section) => section.senses);
+    .flatMap((section) => section.senses)
+    .filter(
+      (sense, index, senses) => senses.findIndex(({ text }) => text === sense.text) === index,
+    );
 }
 
 /** Returns one candidate for each word on a page, and one for each section of another grammar. */
@@ -79,13 +85,22 @@ export function createWiktionaryDictionary(pages: Record<string, string>): Dicti
     return selectCandidate(candidates, gloss);
   }
 
+  /** Spells out the headword for "~", and translates the base word of a bare derivation. */
+  function completeSense({ level, text }: Sense, { headword }: LemmaQuery): Sense {
+    const baseWord = BARE_DERIVATION_PATTERN.exec(text)?.[1];
+    const baseSense = baseWord === undefined ? undefined : readSections(baseWord)[0]?.senses[0];
+    const suffix = baseSense ? ` “${baseSense.text.replace(/ ?\(.*?\)/g, '').trim()}”` : '';
+    return { level, text: text.replaceAll('~', headword) + suffix };
+  }
+
   return {
     findSenses(lemma: LemmaQuery): Sense[] {
-      const pageSenses = findPageSenses(lemma);
+      const pageSenses = findPageSenses(lemma).map((sense) => completeSense(sense, lemma));
       return pageSenses.length > 0 ? pageSenses : findMentionedSenses(lemma);
     },
     getSenses({ headword, homograph }: EntryReference, lemma: LemmaQuery): Sense[] {
-      return getHomographSenses(readSections(headword), homograph, lemma);
+      const senses = getHomographSenses(readSections(headword), homograph, lemma);
+      return senses.map((sense) => completeSense(sense, lemma));
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { PartOfSpeech } from '@/lib/grammar/categories';
 import type { Sense } from '@/lib/lexicon/definitions';
 
+import { convertToInfinitives, removeCrossReferences } from './senseText';
 import { getSynonymTarget, isInflectionTemplate, renderTemplate } from './templates';
 import { getGreekWikitext, renderWikitext, type Template } from './wikitext';
 
@@ -23,7 +24,7 @@ const PARTS_OF_SPEECH_BY_HEADING: Record<string, PartOfSpeech[]> = {
   'Proper noun': ['noun'],
   Adjective: ['adjective', 'participle', 'pronoun'],
   Participle: ['adjective', 'participle'],
-  Numeral: ['adjective', 'other'],
+  Numeral: ['adjective', 'article', 'other'],
   Determiner: ['adjective', 'pronoun'],
   Pronoun: ['pronoun', 'adjective', 'other'],
   Article: ['article'],
@@ -44,12 +45,13 @@ function parseSenseLines(wikitext: string): Pick<WordSection, 'senses' | 'synony
   let hasMainSense = false;
   for (const [, marker, line = ''] of wikitext.matchAll(SENSE_LINE_PATTERN)) {
     const templates: Template[] = [];
-    const text = renderWikitext(line, (template) => {
+    const renderedLine = renderWikitext(line, (template) => {
       templates.push(template);
       return renderTemplate(template);
     });
     synonymTargets.push(...templates.flatMap((template) => getSynonymTarget(template) ?? []));
 
+    const text = removeCrossReferences(renderedLine);
     const hasEnglishText = /[a-z]/i.test(text.replace(/\(.*?\)/g, ''));
     const isSense = hasEnglishText && !templates.some(isInflectionTemplate);
     if (isSense) senses.push({ level: marker !== '#' && hasMainSense ? 2 : 1, text });
@@ -73,11 +75,13 @@ export function parsePage(wikitext: string): WordSection[] {
     homograph = Number(/^Etymology (\d+)/.exec(heading)?.[1] ?? homograph);
     const partsOfSpeech = PARTS_OF_SPEECH_BY_HEADING[heading];
     if (partsOfSpeech) {
+      const { senses, synonymTargets } = parseSenseLines(block);
       sections.push({
         homograph,
         partsOfSpeech,
         genders: parseGenders(block),
-        ...parseSenseLines(block),
+        senses: heading === 'Verb' ? senses.map(convertToInfinitives) : senses,
+        synonymTargets,
       });
     }
   }

@@ -66,8 +66,9 @@ export function renderTemplate({ name, positional, named }: Template): string {
   if (DERIVATION_TEMPLATE_PATTERN.test(name)) {
     const [, word = '', , gloss] = positional;
     // The further arguments of "participle of" are grammatical tags.
-    return `${name} ${formatMention(word, named.t ?? (name === 'participle of' ? undefined : gloss))}`;
+    return `${name} ${formatMention(word, named.t ?? named.gloss ?? (name === 'participle of' ? undefined : gloss))}`;
   }
+  if (SYNONYM_TEMPLATE_PATTERN.test(name)) return named.t ?? '';
   const [, render] = TEMPLATE_RENDERERS.find(([names]) => names.includes(name)) ?? [];
   return render?.(positional, named) ?? '';
 }

@@ -61,6 +61,8 @@ export function renderWikitext(
     .replace(/,(?:\s*,)+/g, ',')
     .replace(/\s+/g, ' ')
     .replace(/ (?=[,;:)])|(?<=\()[ :]+/g, '')
+    .replace(/:(?=\))|, or ?$/g, '')
+    .replace(/[,:](?=\p{L})/gu, '$& ')
     .replace(/^(\([^()]*)\),? \(/, '$1, ')
     .replace(/^[ ,;:]+|(?:[ ,;:]|(?<!\.|\betc)\.)+$/g, '')
     .replace(/^(\([^()]*\)):/, '$1');

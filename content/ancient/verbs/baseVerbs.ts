@@ -24,6 +24,7 @@ const partColumns = Object.fromEntries(PART_NAMES.map((name) => [name, wordListS
 const partsRowSchema = z.object({
   base: z.string().min(1),
   ...(partColumns as Record<PartName, typeof wordListSchema>),
+  citedVariants: wordListSchema,
 });
 
 const personTableSchema = z
@@ -59,7 +60,10 @@ export function readBaseVerbs(): BaseVerbs {
     irregularFormsSchema,
   );
   return new Map(
-    rows.map((row) => [row.base, { parts: row, irregularForms: irregularForms[row.base] }]),
+    rows.map((row) => [
+      row.base,
+      { parts: row, citedVariants: row.citedVariants, irregularForms: irregularForms[row.base] },
+    ]),
   );
 }
 

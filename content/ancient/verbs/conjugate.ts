@@ -25,6 +25,8 @@ import {
 
 export interface BaseVerb {
   parts: PrincipalParts;
+  /** The variants that a dictionary cites beside the primary parts, such as λέξω beside ἐρῶ. */
+  citedVariants?: string[];
   /** Tables of whole forms. Each of their cells replaces the cell that the rules would give. */
   irregularForms?: Partial<Record<SystemCode, Conjugation>>;
 }

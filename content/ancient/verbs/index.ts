@@ -12,7 +12,7 @@ import type { AncientEntry } from '../types';
 import { LEXICON_DIRECTORY, readBaseVerbs, resolveVerb, wordListSchema } from './baseVerbs';
 import { generateVerbParadigm } from './paradigm';
 import { SYSTEM_CODES } from './systems';
-import { readSlotShares } from './weights';
+import { readSlotShares, SLOT_GROUPS } from './weights';
 
 const COMMON_COUNTS: CommonCounts = [36, 18, 8];
 /** Few forms of an impersonal verb are frequent, whatever its rank. */
@@ -36,6 +36,8 @@ const verbRowSchema = z
     /** The preverbs and the base verb, such as "συν-λέγω2", then the same for each variant. */
     composition: wordListSchema.pipe(z.array(z.string()).min(1)),
     systems: wordListSchema.pipe(z.array(systemSchema).min(1)),
+    /** The slots that hardly occur for this verb, which become common forms last. */
+    rareSlots: wordListSchema.pipe(z.array(z.enum(SLOT_GROUPS))),
     otherGlosses: z.string(),
   })
   .refine(({ spelling, headword }) => spelling === '' || removeLengthMarks(spelling) === headword, {
@@ -53,7 +55,7 @@ export function readAncientVerbs(): AncientEntry[] {
       const verbs = row.composition.map((composition) => resolveVerb(composition, baseVerbs));
       const isImpersonal = usage.split(' ').includes('impersonal');
       return generateVerbParadigm(
-        { headword, verbs, systems, isImpersonal },
+        { headword, verbs, systems, rareSlots: row.rareSlots, isImpersonal },
         slotShares,
         getCommonCount(isImpersonal ? IMPERSONAL_COMMON_COUNTS : COMMON_COUNTS, rank),
       );

@@ -11,6 +11,7 @@ function createLemma(tokenCounts, isImpersonal = false) {
     headword: 'παιδεύω',
     verbs: [{ preverbs: [], parts: deriveRegularParts('παιδεύω') }],
     systems: Object.entries(tokenCounts).map(([code, tokenCount]) => ({ code, tokenCount })),
+    rareSlots: [],
     isImpersonal,
   };
 }

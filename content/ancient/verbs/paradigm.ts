@@ -2,8 +2,9 @@ import { orderStudyForms } from '@/content/studyOrder/orderStudyForms';
 import type { InflectedForm, Paradigm } from '@/content/types';
 
 import { conjugateSystem, type Verb } from './conjugate';
+import { attachPreverbs } from './preverbs';
 import type { SystemCode } from './systems';
-import { estimateWeights, type SlotShares, type SystemForms } from './weights';
+import { estimateWeights, type SlotGroup, type SlotShares, type SystemForms } from './weights';
 
 export interface VerbLemma {
   headword: string;
@@ -11,6 +12,7 @@ export interface VerbLemma {
   verbs: Verb[];
   /** The systems in use. The first one contains the citation form. */
   systems: { code: SystemCode; tokenCount: number }[];
+  rareSlots: SlotGroup[];
   isImpersonal: boolean;
 }
 
@@ -45,6 +47,18 @@ function conjugateLemma({ verbs, systems, isImpersonal }: VerbLemma): Map<System
   );
 }
 
+/** Returns the primary spelling among `partForms`, then the cited variants of the first of `verbs`. */
+function spellPrincipalPart(partForms: InflectedForm[], verbs: Verb[]): string[] {
+  const citedSpellings = verbs
+    .slice(0, 1)
+    .flatMap(({ preverbs, citedVariants = [] }) =>
+      citedVariants.map((variant) => attachPreverbs(preverbs, variant)),
+    );
+  return partForms
+    .flatMap(({ text, alternatives }) => [text, ...alternatives])
+    .filter((spelling, index) => index === 0 || citedSpellings.includes(spelling));
+}
+
 /** Generates a verb's forms. The `commonCount` most frequent and the principal parts are common. */
 export function generateVerbParadigm(
   lemma: VerbLemma,
@@ -54,14 +68,14 @@ export function generateVerbParadigm(
   const systemsByCode = conjugateLemma(lemma);
   const systems = [...systemsByCode.values()];
   const forms = systems.flatMap((system) => system.forms);
-  const weights = estimateWeights(systems, slotShares);
+  const weights = estimateWeights(systems, slotShares, lemma.rareSlots);
 
   // A system starts with the indicative by which a dictionary cites it.
   const [citationForm] = forms;
-  const otherParts = PRINCIPAL_PART_SYSTEMS.flatMap((codes) => {
-    const candidates = codes.flatMap((code) => systemsByCode.get(code)?.forms[0] ?? []);
-    return candidates.some((form) => form === citationForm) ? [] : candidates.slice(0, 1);
-  });
+  const formsByPart = PRINCIPAL_PART_SYSTEMS.map((codes) =>
+    codes.flatMap((code) => systemsByCode.get(code)?.forms[0] ?? []),
+  ).filter((partForms) => partForms.every((form) => form !== citationForm));
+  const primaryParts = formsByPart.map(([form]) => form);
 
   return {
     forms: orderStudyForms(forms, {
@@ -69,9 +83,12 @@ export function generateVerbParadigm(
       getWeight: (form) => weights.get(form) ?? 0,
       commonCount,
       citationFeatures: citationForm?.features ?? null,
-      isAlwaysCommon: (form) => otherParts.includes(form),
+      isAlwaysCommon: (form) => primaryParts.includes(form),
     }),
     citationSuffix: null,
-    principalParts: [lemma.headword, ...otherParts.map(({ text }) => text)],
+    principalParts: [
+      lemma.headword,
+      ...formsByPart.flatMap((partForms) => spellPrincipalPart(partForms, lemma.verbs)),
+    ],
   };
 }

@@ -27,7 +27,7 @@ const REGULAR_CLASSES: RegularClass[] = [
   { pattern: /[ζδθ]$/,                       consonant: 'dental' },                            // ἀναγκάζω
   { pattern: /(πτ|[πβφ])$/,                  consonant: 'labial' },                            // καλύπτω
   { pattern: /(ττ|σσ|[κγχ])$/,               consonant: 'velar' },                             // φυλάττω
-  { pattern: /(?<=[ειῑρ])αιν$/,  vowel: 'α', consonant: 'nu', future: 'ανῶ', aorist: 'ᾱνα' },  // περαίνω
+  { pattern: /(?<=[ειῑρῥ])αιν$/, vowel: 'α', consonant: 'nu', future: 'ανῶ', aorist: 'ᾱνα' },  // περαίνω
   { pattern: /αιν$/,             vowel: 'α', consonant: 'nu', future: 'ανῶ', aorist: 'ηνα' },  // σημαίνω
   { pattern: /ῡν$/,              vowel: 'υ', consonant: 'nu', future: 'υνῶ', aorist: 'ῡνα' },  // ἡδύνω
 ];

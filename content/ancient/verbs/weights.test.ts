@@ -12,6 +12,7 @@ describe('estimateWeights', () => {
     const weights = estimateWeights(
       [{ tokenCount: 100, forms: [INFINITIVE, PARTICIPLE] }],
       SLOT_SHARES,
+      [],
     );
 
     expect([...weights.values()]).toEqual([78.75, 26.25]);
@@ -20,6 +21,23 @@ describe('estimateWeights', () => {
   it('gives a second aorist the share of the first', () => {
     const form = { features: { ...INFINITIVE.features, variant: 'secondAorist' } };
 
-    expect(estimateWeights([{ tokenCount: 0, forms: [form] }], SLOT_SHARES).get(form)).toBe(3.75);
+    expect(estimateWeights([{ tokenCount: 0, forms: [form] }], SLOT_SHARES, []).get(form)).toBe(
+      3.75,
+    );
+  });
+
+  it.each([
+    ['imperative', { mood: 'imperative' }, 'imp'],
+    ['firstPerson', { person: 'first' }, '1'],
+    ['secondPerson', { person: 'second' }, '2'],
+  ])('gives a form in the rare group %s almost no weight', (group, features, slotCode) => {
+    const form = { features };
+    const weights = estimateWeights(
+      [{ tokenCount: 0, forms: [form] }],
+      new Map([[slotCode, 0.5]]),
+      [group],
+    );
+
+    expect(weights.get(form)).toBeCloseTo(0.00001, 6);
   });
 });

@@ -24,6 +24,16 @@ const UNATTESTED_SLOT_SHARE = 1e-6;
 /** How many tokens the shares of all verbs count for, against the tokens of one lemma. */
 const PRIOR_TOKEN_COUNT = 10;
 
+/** The groups of slots that a lemma may hardly use, such as the imperative of δύναμαι. */
+export const SLOT_GROUPS = ['firstPerson', 'secondPerson', 'imperative'] as const;
+export type SlotGroup = (typeof SLOT_GROUPS)[number];
+
+const SLOT_GROUP_PREDICATES: Record<SlotGroup, (features: Features) => boolean> = {
+  firstPerson: ({ person }) => person === 'first',
+  secondPerson: ({ person }) => person === 'second',
+  imperative: ({ mood }) => mood === 'imperative',
+};
+
 const slotShareRowSchema = z.object({ slot: z.string(), perMillion: COMMON_COLUMNS.frequency });
 
 export function readSlotShares(): SlotShares {
@@ -39,17 +49,21 @@ function getSlotShare(features: Features, slotShares: SlotShares): number {
 
 /**
  * Estimates the token count of each form, by dividing the tokens of its system according to
- * `slotShares`. The prior gives a rare verb the usual mix of tenses.
+ * `slotShares`. The prior gives a rare verb the usual mix of tenses. The slots in `rareSlots` count
+ * as unattested.
  */
 export function estimateWeights(
   systems: SystemForms[],
   slotShares: SlotShares,
+  rareSlots: SlotGroup[],
 ): Map<InflectedForm, number> {
   const weights = new Map<InflectedForm, number>();
   for (const { tokenCount, forms } of systems) {
     const formShares = forms.map((form) => ({
       form,
-      share: getSlotShare(form.features, slotShares),
+      share: rareSlots.some((group) => SLOT_GROUP_PREDICATES[group](form.features))
+        ? UNATTESTED_SLOT_SHARE
+        : getSlotShare(form.features, slotShares),
     }));
     const systemShare = formShares.reduce((sum, { share }) => sum + share, 0);
     for (const { form, share } of formShares) {

@@ -401,6 +401,12 @@
     imperative:
       singular: { second: σχ-ές }
 
+ἀμπέχω: # The accent cannot precede the second augment (Smyth 426)
+  pres.act:
+    past:
+      singular: { first: ἠμπεῖχ-ον, second: ἠμπεῖχ-ες, third: ἠμπεῖχ-ε(ν) }
+      plural: { third: ἠμπεῖχ-ον }
+
 ἀνέχομαι:
   aor.mid:
     imperative:

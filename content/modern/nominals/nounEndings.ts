@@ -1,5 +1,7 @@
 import { markMobile, stressPenult, type Declension } from './declension';
 
+// The mark under ι̯ and υ̯ is GLIDE_MARK: the letter forms no syllable, so σπίτια has two.
+
 const MASCULINE_DECLENSIONS = {
   // δρόμος; άνθρωπος, ανθρώπου
   'ος-οι': {
@@ -114,7 +116,7 @@ const FEMININE_DECLENSIONS = {
       vocative: [stressPenult('εις')],
     },
   },
-  // οδός; είσοδος, εισόδου
+  // οδός; είσοδος, εισόδου. Unlike the masculine, it also has a vocative in -ο.
   'ος(ο)-οι': {
     singular: {
       nominative: ['ος'],

@@ -17,7 +17,7 @@ const LAYERS = [
 const UNSHIPPED_DIRECTORIES = ['content', 'dev', 'test', 'e2e', 'benchmarks', 'scripts'];
 
 const SHIPPED_FILES = ['index.tsx', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**/*.spec.ts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', '**/*.spec.ts'];
 
 const getPaths = (directories) => directories.map((directory) => `./${directory}`);
 

@@ -8,10 +8,11 @@ export function createSqlJsConnection(database: Database): SqlConnection {
     async queryRows<Row>(sql: string, parameters: SqlParameters = []): Promise<Row[]> {
       const [result] = database.exec(sql, parameters);
       if (!result) return [];
-      return result.values.map(
-        (values) =>
-          Object.fromEntries(result.columns.map((column, index) => [column, values[index]])) as Row,
-      );
+      return result.values.map((values) => {
+        const row: Record<string, unknown> = {};
+        result.columns.forEach((column, index) => (row[column] = values[index]));
+        return row as Row;
+      });
     },
     async runStatement(sql, parameters = []): Promise<void> {
       database.run(sql, parameters);

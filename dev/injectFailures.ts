@@ -3,25 +3,41 @@ import type { Services } from '@/services/services';
 
 import type { Scenario } from './scenario';
 
-/** Returns `services` with the faults of the `install` and `storage` parameters. The content is already installed. */
-export function injectFailures(services: Services, { install, storage }: Scenario): Services {
-  const connection = injectStorageFailure(services.connection, storage);
-  if (install === undefined) return { ...services, connection };
-
-  const { bundledContent, contentFiles } = services;
-  if (install !== 'rebuildFailed')
-    contentFiles.listFileNames().forEach((name) => contentFiles.deleteFile(name));
-  const manifest = {
-    ...bundledContent.manifest,
-    contentVersion: bundledContent.manifest.contentVersion + 1,
+/** Returns `services` with the faults that `scenario` names. The content must be installed. */
+export function injectFailures(services: Services, scenario: Scenario): Services {
+  return {
+    ...injectInstallFailure(services, scenario.install),
+    connection: injectStorageFailure(services.connection, scenario.storage),
+    TimePicker: scenario.timePicker === 'broken' ? throwInjectedFailure : services.TimePicker,
   };
-  const computeMd5 = (): Promise<null> =>
-    install === 'stalled' ? new Promise(() => undefined) : Promise.resolve(null);
+}
+
+function throwInjectedFailure(): never {
+  throw new Error('Injected failure');
+}
+
+function createPendingPromise(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
+/** Bundles a newer content version, whose verification fails or never ends. */
+function injectInstallFailure(services: Services, install: Scenario['install']): Services {
+  if (install === undefined) return services;
+  const { bundledContent, contentFiles } = services;
+  if (install !== 'rebuildFailed') {
+    contentFiles.listFileNames().forEach((fileName) => contentFiles.deleteFile(fileName));
+  }
+  const { manifest } = bundledContent;
   return {
     ...services,
-    connection,
-    bundledContent: { ...bundledContent, manifest },
-    contentFiles: { ...contentFiles, computeMd5 },
+    bundledContent: {
+      ...bundledContent,
+      manifest: { ...manifest, contentVersion: manifest.contentVersion + 1 },
+    },
+    contentFiles: {
+      ...contentFiles,
+      computeMd5: install === 'stalled' ? createPendingPromise : throwInjectedFailure,
+    },
   };
 }
 
@@ -29,19 +45,31 @@ function injectStorageFailure(
   connection: SqlConnection,
   storage: Scenario['storage'],
 ): SqlConnection {
+  // Startup writes nothing and reads no lemma, so it succeeds and each screen shows its own state.
   switch (storage) {
     case 'full':
-      return { ...connection, runStatement: () => Promise.reject(new Error('SQLITE_FULL')) };
+      return interceptSql(connection, /^\s*(INSERT|REPLACE|UPDATE|DELETE)/, throwInjectedFailure);
     case 'unreadable':
-      // Startup reads no lemma, so it succeeds and each screen shows its own error state.
-      return {
-        ...connection,
-        queryRows: (sql, parameters) =>
-          sql.includes('lemma')
-            ? Promise.reject(new Error('SQLITE_IOERR'))
-            : connection.queryRows(sql, parameters),
-      };
+      return interceptSql(connection, /lemma/, throwInjectedFailure);
+    case 'stalled':
+      return interceptSql(connection, /lemma/, createPendingPromise);
+    case 'corrupt':
+      return interceptSql(connection, /user_version/, throwInjectedFailure);
     case undefined:
       return connection;
   }
+}
+
+function interceptSql(
+  connection: SqlConnection,
+  pattern: RegExp,
+  respond: () => Promise<never>,
+): SqlConnection {
+  return {
+    ...connection,
+    queryRows: async (sql, parameters) =>
+      pattern.test(sql) ? respond() : connection.queryRows(sql, parameters),
+    runStatement: async (sql, parameters) =>
+      pattern.test(sql) ? respond() : connection.runStatement(sql, parameters),
+  };
 }

@@ -12,7 +12,7 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSetting } from '@/hooks/useSettings';
 import { capitalizeText, describeFeatures } from '@/lib/grammar/labels';
 import { describeCardHistory, describeCardState } from '@/lib/grid/cardText';
-import type { Form } from '@/lib/lexicon/forms';
+import { getFormGloss, type Form } from '@/lib/lexicon/forms';
 import type { Card, CardState } from '@/lib/scheduling/card';
 
 const STATE_COLORS: Record<CardState, ColorName> = {
@@ -37,7 +37,7 @@ export function FormDetails({ form, card, isSuspended, now }: FormDetailsProps):
   const stateText = describeCardState(card, isSuspended, now);
 
   // VoiceOver's focus stays on the cell, far from these details.
-  useAnnouncement(`${form.glossEn}. ${stateText}`);
+  useAnnouncement(`${getFormGloss(form)}. ${stateText}`);
 
   return (
     <View style={styles.details}>
@@ -51,7 +51,7 @@ export function FormDetails({ form, card, isSuspended, now }: FormDetailsProps):
           {stateText}
         </ThemedText>
       </View>
-      <ThemedText>“{form.glossEn}”</ThemedText>
+      <ThemedText>“{getFormGloss(form)}”</ThemedText>
       {form.alternatives.length > 0 && (
         <ThemedText color="textSecondary">
           Also <GreekText>{form.alternatives.join(', ')}</GreekText>

@@ -7,7 +7,7 @@ import { useFittedGreekStyle } from '@/components/ui/useFittedGreekStyle';
 import { SPACE } from '@/constants/layout';
 import type { StudyCard } from '@/lib/cards/studyCard';
 import { capitalizeText, FEATURE_LABELS, getFormLabel } from '@/lib/grammar/labels';
-import { isUninflected } from '@/lib/lexicon/forms';
+import { getFormGloss, isUninflected } from '@/lib/lexicon/forms';
 
 import { CARD_TEXT_INSET } from './cardLayout';
 
@@ -51,7 +51,7 @@ export function CardPrompt({ studyCard: { lemma, form }, isCompact }: CardPrompt
       </View>
       {!asksForMeaning && (
         <ThemedText variant="callout" color="textSecondary" align="center">
-          “{form.glossEn}”
+          “{getFormGloss(form)}”
         </ThemedText>
       )}
     </View>

@@ -6,7 +6,7 @@ import { GreekText } from '@/components/ui/GreekText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { capitalizeText, describeFeatures } from '@/lib/grammar/labels';
-import { isUninflected, type Form } from '@/lib/lexicon/forms';
+import { getFormGloss, isUninflected, type Form } from '@/lib/lexicon/forms';
 
 export function MissedForms({ forms }: { forms: Form[] }): ReactNode {
   const router = useRouter();
@@ -18,7 +18,7 @@ export function MissedForms({ forms }: { forms: Form[] }): ReactNode {
           title={<GreekText variant="list">{form.text}</GreekText>}
           subtitle={
             isUninflected(form)
-              ? `“${form.glossEn}”`
+              ? `“${getFormGloss(form)}”`
               : capitalizeText(describeFeatures(form.features))
           }
           onPress={() => router.navigate(getGridRoute(form.lemmaId, [form.id]))}

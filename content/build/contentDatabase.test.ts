@@ -55,7 +55,7 @@ describe('createContentDatabase', () => {
   it('lists the slots of each deck and form scope', async () => {
     const slotCounts = await selectValues(
       [VERB],
-      `SELECT deck, form_scope, count(*) FROM deck_lemmas JOIN slot_sets USING (slot_set_key)
+      `SELECT deck, form_scope, count(*) FROM deck_lemmas JOIN slot_sets USING (form_scope, slot_set_key)
        GROUP BY deck, form_scope`,
     );
 

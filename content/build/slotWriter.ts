@@ -31,23 +31,31 @@ export class SlotWriter {
 
   constructor(database: Database) {
     this.insertSlot = database.prepare(
-      `INSERT INTO slots (slot_key, language, deck, code, ${FEATURE_NAMES.map((name) => `"${name}"`).join()})
-       VALUES (?, ?, ?, ?, ${FEATURE_NAMES.map(() => '?').join()})`,
+      `INSERT INTO slots (slot_key, language, deck, code, features, ${FEATURE_NAMES.map((name) => `"${name}"`).join()})
+       VALUES (?, ?, ?, ?, ?, ${FEATURE_NAMES.map(() => '?').join()})`,
     );
     this.insertSetMember = database.prepare(
-      'INSERT INTO slot_sets (slot_set_key, slot_key) VALUES (?, ?)',
+      'INSERT INTO slot_sets (form_scope, slot_key, slot_set_key) VALUES (?, ?, ?)',
     );
     this.insertDeckLemma = database.prepare(
-      `INSERT INTO deck_lemmas (language, deck, form_scope, frequency_rank, lemma_key, slot_set_key)
-       VALUES (?, ?, ?, ?, ?, ?)`,
+      `INSERT INTO deck_lemmas (language, deck, form_scope, frequency_rank, lemma_key, slot_set_key,
+         form_count)
+       VALUES (?, ?, ?, ?, ?, ?, ?)`,
     );
   }
 
   private getOrCreateSlotKey(entry: LexiconEntry, deck: Deck, cell: Features): number {
-    const features = deck === 'noun' ? { ...cell, gender: entry.gender } : cell;
+    const features = deck === 'noun' ? { ...cell, gender: entry.gender ?? undefined } : cell;
     const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
     return this.slots.getOrCreateKey(`${entry.language} ${deck} ${featureValues.join()}`, (key) =>
-      this.insertSlot.run([key, entry.language, deck, getSlotCode(cell), ...featureValues]),
+      this.insertSlot.run([
+        key,
+        entry.language,
+        deck,
+        getSlotCode(cell),
+        JSON.stringify(features),
+        ...featureValues,
+      ]),
     );
   }
 
@@ -74,9 +82,12 @@ export class SlotWriter {
           .filter((form) => form.deck === deck)
           .map((form) => form.slotKey);
         if (slotKeys.length === 0) continue;
-        const slotSetKey = this.slotSets.getOrCreateKey(slotKeys.join(), (key) => {
-          for (const slotKey of slotKeys) this.insertSetMember.run([key, slotKey]);
-        });
+        const slotSetKey = this.slotSets.getOrCreateKey(
+          `${formScope} ${slotKeys.join()}`,
+          (key) => {
+            for (const slotKey of slotKeys) this.insertSetMember.run([formScope, slotKey, key]);
+          },
+        );
         this.insertDeckLemma.run([
           entry.language,
           deck,
@@ -84,6 +95,7 @@ export class SlotWriter {
           frequencyRank,
           lemmaKey,
           slotSetKey,
+          slotKeys.length,
         ]);
       }
     }

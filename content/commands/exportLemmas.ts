@@ -2,7 +2,7 @@ import type { Language } from '@/lib/grammar/categories';
 import { FEATURE_NAMES } from '@/lib/grammar/features';
 import { convertToMonotonic } from '@/lib/greek/monotonic';
 import { formatEtymology } from '@/lib/lexicon/etymology';
-import { readLemmaForms, type Form } from '@/lib/lexicon/forms';
+import { getFormGloss, readLemmaForms, type Form } from '@/lib/lexicon/forms';
 import { readLemmaEntry, type LemmaEntry } from '@/lib/lexicon/lemmas';
 import type { SqlReader } from '@/services/database';
 
@@ -14,7 +14,7 @@ function serializeForm(form: Form, language: Language): object {
     textMonotonic: language === 'ancient' ? convertToMonotonic(form.text) : form.text,
     alternatives: form.alternatives,
     ...Object.fromEntries(FEATURE_NAMES.map((name) => [name, form.features[name] ?? null])),
-    glossEn: form.glossEn,
+    glossEn: getFormGloss(form),
     deck: form.deck,
     isCommon: form.isCommon,
   };

@@ -46,6 +46,7 @@ export const CONTENT_SCHEMA = `
     language TEXT NOT NULL,
     deck TEXT NOT NULL,
     code TEXT NOT NULL,
+    features TEXT NOT NULL, -- JSON of the columns below, which are for filtering
     tense TEXT, mood TEXT, voice TEXT, person TEXT, "case" TEXT,
     number TEXT, gender TEXT, degree TEXT, variant TEXT
   );
@@ -69,9 +70,10 @@ export const CONTENT_SCHEMA = `
   -- Many lemmas have the same set of slots. A deck filter is evaluated once per distinct set, so
   -- that neither the queue nor a card count scans forms.
   CREATE TABLE slot_sets (
-    slot_set_key INTEGER NOT NULL,
+    form_scope TEXT NOT NULL,
     slot_key INTEGER NOT NULL,
-    PRIMARY KEY (slot_set_key, slot_key)
+    slot_set_key INTEGER NOT NULL,
+    PRIMARY KEY (form_scope, slot_key, slot_set_key)
   ) WITHOUT ROWID;
 
   -- One row per lemma, deck and form scope ('common' or 'all') in which the lemma has a form.
@@ -82,6 +84,7 @@ export const CONTENT_SCHEMA = `
     frequency_rank INTEGER NOT NULL,
     lemma_key INTEGER NOT NULL,
     slot_set_key INTEGER NOT NULL,
+    form_count INTEGER NOT NULL,
     PRIMARY KEY (language, deck, form_scope, frequency_rank)
   ) WITHOUT ROWID;
 

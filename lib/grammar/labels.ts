@@ -82,10 +82,12 @@ export function getFormLabel(features: Features): FormLabel {
 
 /** Returns the parse on one line, in lower case: "aorist indicative passive, 3rd singular". */
 export function describeFeatures(features: Features): string {
-  const agreement = joinLabels(features, ['person', 'case', 'number', 'gender']);
   const parts = features.mood
-    ? [describeConjugation(features), agreement]
-    : [agreement, joinLabels(features, ['degree', 'variant'], ', ')];
+    ? [describeConjugation(features), joinLabels(features, ['person', 'case', 'number', 'gender'])]
+    : [
+        joinLabels(features, ['case', 'number', 'gender']),
+        joinLabels(features, ['degree', 'variant'], ', '),
+      ];
   return parts.filter((part) => part !== '').join(', ') || 'uninflected';
 }
 

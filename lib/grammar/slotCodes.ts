@@ -43,7 +43,11 @@ interface FormIdParts {
 
 /** Returns the permanent code of a paradigm cell, such as `aor.ind.act.3.pl`. */
 export function getSlotCode(features: Features): string {
-  const codes = FEATURE_NAMES.flatMap((name) => lookUpFeature(FEATURE_CODES, features, name) ?? []);
+  const codes: string[] = [];
+  for (const name of FEATURE_NAMES) {
+    const code = lookUpFeature(FEATURE_CODES, features, name);
+    if (code !== undefined) codes.push(code);
+  }
   return codes.length === 0 ? UNINFLECTED_SLOT_CODE : codes.join('.');
 }
 

@@ -7,7 +7,6 @@ import type { SqlReader } from '@/services/database';
 import type { Lemma } from './lemmas';
 import { getMainWord } from './searchMainWord';
 import { SELECT_MATCHING_FORMS, SELECT_MATCHING_LEMMAS } from './searchQueries';
-import { extractFeatures, type FeatureColumns } from './slots';
 
 export const MAX_QUERY_LENGTH = 100;
 const DEFAULT_RESULT_LIMIT = 50;
@@ -38,9 +37,10 @@ interface LemmaRow extends Lemma {
   isExact: number;
 }
 
-interface FormRow extends FeatureColumns {
+interface FormRow {
   lemmaKey: number;
   code: string;
+  features: string;
   text: string;
   alternatives: string | null;
 }
@@ -63,7 +63,7 @@ function createMatchedForms({ id, language }: Lemma, rows: FormRow[], key: strin
       spellings.find((spelling) => getWordKey(spelling) === word) ??
       spellings.find((spelling) => getWordKey(spelling).startsWith(word)) ??
       row.text;
-    return { id: createFormId(id, row.code), features: extractFeatures(row), text };
+    return { id: createFormId(id, row.code), features: JSON.parse(row.features) as Features, text };
   });
   const wholeMatches = forms.filter((form) => createSearchKey(form.text) === key);
   return key !== word && wholeMatches.length > 0 ? wholeMatches : forms;

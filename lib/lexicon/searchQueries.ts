@@ -1,5 +1,4 @@
 import { LEMMA_COLUMNS } from './lemmas';
-import { FEATURE_COLUMNS } from './slots';
 
 /** Sorts after every character of a search key, so that a prefix match is an index range. */
 const MAX_CHARACTER = 'char(0x10FFFF)';
@@ -82,7 +81,7 @@ export const SELECT_MATCHING_FORMS = `
     -- Slots are numbered as they first occur in study order, so a low key is a familiar cell.
     SELECT lemma_key, min(slot_key) FROM prefix_matches GROUP BY lemma_key
   )
-  SELECT lemma_key AS lemmaKey, text, alternatives, code, ${FEATURE_COLUMNS}
+  SELECT lemma_key AS lemmaKey, text, alternatives, code, features
   FROM matching_forms
   CROSS JOIN forms USING (lemma_key, slot_key)
   CROSS JOIN slots USING (slot_key)

@@ -2,12 +2,11 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
-import { createFilterParameters, FILTER_TABLES } from '@/lib/decks/filterSql';
 import type { Deck } from '@/lib/grammar/categories';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
 import type { SqlReader, SqlValue } from '@/services/database';
 
-import type { StudyScope } from './studyScope';
+import { HAS_LISTED_SLOT, serializeSlotKeys, type StudyScope } from './studyScope';
 
 const LEARN_AHEAD_MINUTES = 20;
 
@@ -19,8 +18,8 @@ const TIME_ZONE_TOLERANCE_HOURS = 12;
 
 const IS_ELIGIBLE = `
   cards.language = $language AND state != 'new'
-  AND +slot_key IN matching_slots
-  AND frequency_rank <= (SELECT max_rank FROM filters WHERE filters.deck = cards.deck)
+  AND ${HAS_LISTED_SLOT}
+  AND frequency_rank <= $maxRanksByDeck ->> deck
   AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS})`;
 
 /** A review card of today or earlier, or a learning card within the learn-ahead limit. */
@@ -42,14 +41,13 @@ export function countQueuedCards(
   now: Date,
 ): Promise<QueuedCardCounts[]> {
   return reader.queryRows<QueuedCardCounts>(
-    `WITH ${FILTER_TABLES}
-     SELECT deck,
+    `SELECT deck,
             sum(state = 'review') AS reviewCount,
             sum(state != 'review') AS learningCount,
             sum(state != 'review' AND due > $now) AS learnAheadCount
      FROM cards WHERE ${IS_QUEUED} AND ${IS_ELIGIBLE}
      GROUP BY deck`,
-    createParameters(scope, now),
+    createQueueParameters(scope, now),
   );
 }
 
@@ -67,11 +65,10 @@ export async function readQueuedCards(
   limit: number,
 ): Promise<QueuedCard[]> {
   const rows = await reader.queryRows<{ form_id: string; is_due: number }>(
-    `WITH ${FILTER_TABLES}
-     SELECT form_id, state = 'review' OR due <= $now AS is_due
+    `SELECT form_id, state = 'review' OR due <= $now AS is_due
      FROM cards WHERE ${IS_QUEUED} AND ${IS_ELIGIBLE}
      ORDER BY due, frequency_rank LIMIT $limit`,
-    { ...createParameters(scope, now), $limit: limit },
+    { ...createQueueParameters(scope, now), $limit: limit },
   );
   return rows.map((row) => ({ formId: row.form_id, isDue: row.is_due === 1 }));
 }
@@ -82,8 +79,8 @@ export async function readEarliestDue(
   scope: StudyScope,
 ): Promise<number | null> {
   const [row] = await reader.queryRows<{ due: number }>(
-    `WITH ${FILTER_TABLES} SELECT due FROM cards WHERE ${IS_ELIGIBLE} ORDER BY due LIMIT 1`,
-    createFilterParameters(scope.language, scope.filters),
+    `SELECT due FROM cards WHERE ${IS_ELIGIBLE} ORDER BY due LIMIT 1`,
+    createScopeParameters(scope),
   );
   return row?.due ?? null;
 }
@@ -95,16 +92,24 @@ export function countCardsByDue(
   end: Date,
 ): Promise<{ due: number; cardCount: number }[]> {
   return reader.queryRows(
-    `WITH ${FILTER_TABLES}
-     SELECT due, count(*) AS cardCount FROM cards WHERE due < $end AND ${IS_ELIGIBLE} GROUP BY due`,
-    { ...createFilterParameters(scope.language, scope.filters), $end: end.getTime() },
+    `SELECT due, count(*) AS cardCount FROM cards WHERE due < $end AND ${IS_ELIGIBLE} GROUP BY due`,
+    { ...createScopeParameters(scope), $end: end.getTime() },
   );
 }
 
-function createParameters(scope: StudyScope, now: Date): Record<string, SqlValue> {
+function createScopeParameters({ language, filters }: StudyScope): Record<string, SqlValue> {
+  const maxRanksByDeck = Object.fromEntries(filters.map(({ deck, maxRank }) => [deck, maxRank]));
+  return {
+    $language: language,
+    $slotKeys: serializeSlotKeys(filters),
+    $maxRanksByDeck: JSON.stringify(maxRanksByDeck),
+  };
+}
+
+function createQueueParameters(scope: StudyScope, now: Date): Record<string, SqlValue> {
   const toleranceEnd = addHours(getStudyDayStart(now), TIME_ZONE_TOLERANCE_HOURS);
   return {
-    ...createFilterParameters(scope.language, scope.filters),
+    ...createScopeParameters(scope),
     $now: now.getTime(),
     $reviewCutoff: Math.max(now.getTime(), toleranceEnd.getTime()),
     $learningCutoff: addMinutes(now, LEARN_AHEAD_MINUTES).getTime(),

@@ -1,13 +1,12 @@
 import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
-import type { DeckFilter } from '@/lib/decks/deckFilter';
-import { createFilterParameters, FILTER_TABLES } from '@/lib/decks/filterSql';
+import { createMatchingLemmasQuery, type ResolvedFilter } from '@/lib/decks/resolvedFilter';
 import type { Deck, Language } from '@/lib/grammar/categories';
 import { createFormId } from '@/lib/grammar/slotCodes';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
 import type { SqlReader } from '@/services/database';
 
 import { allocateNewCards, type LemmaQuota } from './newCardQuotas';
-import type { StudyScope } from './studyScope';
+import { HAS_LISTED_SLOT, serializeSlotKeys, type StudyScope } from './studyScope';
 
 export interface NewCard {
   formId: string;
@@ -84,69 +83,57 @@ async function readUnstartedLemmas(
     .slice(0, limit);
 }
 
-/** Subtracts each lemma's matching cards from its matching slots, which needs no row of `forms`. */
+/** Subtracts each lemma's matching started cards from its matching forms. */
 function readUnstartedDeckLemmas(
   reader: SqlReader,
-  filter: DeckFilter,
+  filter: ResolvedFilter,
   limit: number,
 ): Promise<UnstartedLemma[]> {
+  const matchingLemmas = createMatchingLemmasQuery(filter);
   return reader.queryRows<UnstartedLemma>(
-    `WITH ${FILTER_TABLES},
-     matching_slot_sets AS (
-       SELECT slot_set_key FROM (SELECT DISTINCT slot_set_key FROM scoped_lemmas) AS scoped_sets
-       WHERE EXISTS (
-         SELECT 1 FROM slot_sets
-         WHERE slot_sets.slot_set_key = scoped_sets.slot_set_key AND +slot_key IN matching_slots
-       )
-     )
-     SELECT lemma_key AS lemmaKey,
-       (SELECT count(*) FROM slot_sets
-        WHERE slot_sets.slot_set_key = deck_lemmas.slot_set_key AND +slot_key IN matching_slots)
-       - (SELECT count(*) FROM cards
-          WHERE cards.lemma_key = deck_lemmas.lemma_key AND +slot_key IN matching_slots
-            AND state != 'new' AND (is_common OR $formScope = 'all')) AS availableCount
-     FROM deck_lemmas
-     WHERE language = $language AND deck = $deck AND form_scope = $formScope
-       AND frequency_rank <= $maxRank AND slot_set_key IN matching_slot_sets
-       AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS}) AND availableCount > 0
+    `SELECT lemma_key AS lemmaKey, form_count - (
+       SELECT count(*) FROM cards
+       WHERE cards.lemma_key = matching_lemmas.lemma_key AND ${HAS_LISTED_SLOT}
+         AND state != 'new' AND (is_common OR $formScope = 'all')
+     ) AS availableCount
+     FROM (${matchingLemmas.sql}) AS matching_lemmas
+     WHERE availableCount > 0 AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS})
      ORDER BY frequency_rank LIMIT $limit`,
-    {
-      ...createFilterParameters(filter.language, [filter]),
-      $deck: filter.deck,
-      $formScope: filter.formScope,
-      $maxRank: filter.maxRank,
-      $limit: limit,
-    },
+    { ...matchingLemmas.parameters, $limit: limit },
   );
 }
 
 /** Returns the first `cardCount` eligible, unstarted forms of each lemma in `quotas`. */
 async function readUnstartedForms(
   reader: SqlReader,
-  scope: StudyScope,
+  { filters }: StudyScope,
   quotas: LemmaQuota[],
 ): Promise<NewCard[]> {
   const rows = await reader.queryRows<{ lemma_id: string; code: string; deck: Deck }>(
-    `WITH ${FILTER_TABLES},
-     quotas AS MATERIALIZED (
+    `WITH quotas AS MATERIALIZED (
        SELECT value ->> 'lemmaKey' AS lemma_key, value ->> 'cardCount' AS card_count
        FROM json_each($quotas)
      ),
      unstarted_forms AS (
-       SELECT forms.lemma_key, card_count, code, deck,
-              row_number() OVER (PARTITION BY forms.lemma_key ORDER BY study_order) AS position
-       FROM quotas CROSS JOIN forms USING (lemma_key) CROSS JOIN slots USING (slot_key)
-       WHERE +forms.slot_key IN matching_slots
-         AND (is_common OR deck IN (SELECT deck FROM filters WHERE form_scope = 'all'))
+       SELECT lemma_key, slot_key, card_count,
+              row_number() OVER (PARTITION BY lemma_key ORDER BY study_order) AS position
+       FROM quotas CROSS JOIN forms USING (lemma_key)
+       WHERE (is_common OR +slot_key IN (SELECT value FROM json_each($allFormsSlotKeys)))
+         AND ${HAS_LISTED_SLOT}
          AND NOT EXISTS (
            SELECT 1 FROM cards
            WHERE cards.lemma_key = forms.lemma_key AND cards.slot_key = forms.slot_key
              AND state != 'new'
          )
      )
-     SELECT lemma_id, code, deck FROM unstarted_forms CROSS JOIN lemmas USING (lemma_key)
+     SELECT lemma_id, code, deck
+     FROM unstarted_forms CROSS JOIN lemmas USING (lemma_key) CROSS JOIN slots USING (slot_key)
      WHERE position <= card_count ORDER BY lemma_key, position`,
-    { ...createFilterParameters(scope.language, scope.filters), $quotas: JSON.stringify(quotas) },
+    {
+      $quotas: JSON.stringify(quotas),
+      $slotKeys: serializeSlotKeys(filters),
+      $allFormsSlotKeys: serializeSlotKeys(filters.filter((filter) => filter.formScope === 'all')),
+    },
   );
   return rows.map((row) => ({ formId: createFormId(row.lemma_id, row.code), deck: row.deck }));
 }

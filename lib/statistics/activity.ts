@@ -1,3 +1,6 @@
+import { addDays } from 'date-fns/addDays';
+
+import { queryAggregate } from '@/lib/database/queryAggregate';
 import type { Language } from '@/lib/grammar/categories';
 import { Grade } from '@/lib/scheduling/card';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
@@ -23,21 +26,23 @@ export interface Activity extends TimeSpan {
 
 /** Returns `spanCount` consecutive spans of `dayCount` study days, oldest first. The last ends with the day of `now`. */
 export function listTimeSpans(now: Date, spanCount: number, dayCount = 1): TimeSpan[] {
-  return Array.from({ length: spanCount }, (_, index) => {
-    const startOffset = 1 - (spanCount - index) * dayCount;
-    return {
-      start: getStudyDayStart(now, startOffset).getTime(),
-      end: getStudyDayStart(now, startOffset + dayCount).getTime(),
-    };
-  });
+  const spans: TimeSpan[] = [];
+  let start = getStudyDayStart(now, 1 - spanCount * dayCount);
+  while (spans.length < spanCount) {
+    const end = addDays(start, dayCount);
+    spans.push({ start: start.getTime(), end: end.getTime() });
+    start = end;
+  }
+  return spans;
 }
 
-export async function readActivity(
+export function readActivity(
   reader: SqlReader,
   language: Language,
   span: TimeSpan,
 ): Promise<Activity> {
-  const [activity] = await reader.queryRows<Activity>(
+  return queryAggregate(
+    reader,
     `SELECT $start AS start, $end AS "end", count(*) AS reviewCount,
             total(previous_state = 'new') AS newCount,
             total(grade != $again) AS correctCount,
@@ -46,8 +51,6 @@ export async function readActivity(
      FROM review_logs WHERE language = $language AND reviewed_at >= $start AND reviewed_at < $end`,
     { $language: language, $start: span.start, $end: span.end, $again: Grade.Again },
   );
-  // An aggregate without GROUP BY always yields one row.
-  return activity as Activity;
 }
 
 /** Returns the fraction of review-state cards that were recalled, or null if none were reviewed. */

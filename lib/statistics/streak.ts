@@ -42,13 +42,13 @@ async function readStudiedDays(
   lastDay: Date,
   dayCount: number,
 ): Promise<boolean[]> {
-  const rows = await reader.queryRows<{ has_review: number }>(
-    `SELECT EXISTS (
-       SELECT 1 FROM review_logs
-       WHERE language = ? AND reviewed_at >= value ->> 'start' AND reviewed_at < value ->> 'end'
-     ) AS has_review
+  const days = listTimeSpans(lastDay, dayCount);
+  const rows = await reader.queryRows<{ next_reviewed_at: number | null }>(
+    `SELECT (
+       SELECT min(reviewed_at) FROM review_logs WHERE language = ? AND reviewed_at >= value
+     ) AS next_reviewed_at
      FROM json_each(?) ORDER BY key`,
-    [language, JSON.stringify(listTimeSpans(lastDay, dayCount))],
+    [language, JSON.stringify(days.map((day) => day.start))],
   );
-  return rows.map((row) => row.has_review === 1);
+  return days.map((day, index) => (rows[index]?.next_reviewed_at ?? Infinity) < day.end);
 }

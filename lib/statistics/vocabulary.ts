@@ -1,3 +1,4 @@
+import { queryAggregate } from '@/lib/database/queryAggregate';
 import type { Language } from '@/lib/grammar/categories';
 import type { SqlReader } from '@/services/database';
 
@@ -10,17 +11,22 @@ export interface Vocabulary {
   textCoverage: number;
 }
 
+/** The lemma keys of one language are consecutive, so the first and last of these bound an index range. */
+const LEMMA_KEYS =
+  'SELECT lemma_key FROM lemmas WHERE language = $language ORDER BY frequency_rank';
+
 /**
  * Each started lemma contributes its frequency, times the share of its tokens that are its learned
  * forms or its headword. The headword counts because every card of the lemma shows it.
  */
-export async function readVocabulary(reader: SqlReader, language: Language): Promise<Vocabulary> {
-  const [vocabulary] = await reader.queryRows<Vocabulary>(
+export function readVocabulary(reader: SqlReader, language: Language): Promise<Vocabulary> {
+  return queryAggregate(
+    reader,
     `WITH started_lemmas AS (
        SELECT lemma_key, sum(state != 'learning') AS learned_count,
               sum((state != 'learning') * share_basis_points) AS learned_basis_points
        FROM cards
-       WHERE state != 'new' AND lemma_key IN (SELECT lemma_key FROM lemmas WHERE language = ?)
+       WHERE state != 'new' AND lemma_key BETWEEN (${LEMMA_KEYS} LIMIT 1) AND (${LEMMA_KEYS} DESC LIMIT 1)
        GROUP BY lemma_key
      )
      SELECT total(learned_count) AS learnedFormCount,
@@ -29,8 +35,6 @@ export async function readVocabulary(reader: SqlReader, language: Language): Pro
               frequency_per_million / 1e6 * (learned_basis_points + citation_share_basis_points) / 1e4
             ) AS textCoverage
      FROM started_lemmas CROSS JOIN lemmas USING (lemma_key)`,
-    [language],
+    { $language: language },
   );
-  // An aggregate without GROUP BY always yields one row.
-  return vocabulary as Vocabulary;
 }

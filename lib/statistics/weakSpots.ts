@@ -1,17 +1,18 @@
 import type { Language } from '@/lib/grammar/categories';
-import type { FeatureName, Features } from '@/lib/grammar/features';
+import type { Features } from '@/lib/grammar/features';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
-import { FEATURE_COLUMNS, type FeatureColumns } from '@/lib/lexicon/slots';
 import { Grade } from '@/lib/scheduling/card';
 import type { SqlReader } from '@/services/database';
 
 /** Only recent answers count, so that a spot which the learner has mastered disappears. */
-export const RECENT_REVIEW_LIMIT = 2000;
+const RECENT_REVIEW_LIMIT = 1000;
 export const MIN_TOPIC_REVIEW_COUNT = 20;
 /** A topic with a lower accuracy is a weak spot. */
 export const WEAK_ACCURACY_LIMIT = 0.9;
 
-const TOPIC_GROUPINGS: FeatureName[][] = [['tense', 'voice'], ['mood'], ['case', 'number']];
+type TopicFeature = 'tense' | 'voice' | 'mood' | 'case' | 'number';
+
+const TOPIC_GROUPINGS: TopicFeature[][] = [['tense', 'voice'], ['mood'], ['case', 'number']];
 
 /** The accuracy on one part of the grammar, such as the aorist passive or the genitive plural. */
 export interface TopicAccuracy {
@@ -20,7 +21,7 @@ export interface TopicAccuracy {
   accuracy: number;
 }
 
-interface SlotTotals extends FeatureColumns {
+interface SlotTotals extends Record<TopicFeature, string | null> {
   reviewCount: number;
   correctCount: number;
 }
@@ -40,7 +41,7 @@ export async function readTopicAccuracies(
        SELECT slot_key, count(*) AS reviewCount, sum(grade != $again) AS correctCount
        FROM recent_logs CROSS JOIN cards USING (form_id) GROUP BY slot_key
      )
-     SELECT reviewCount, correctCount, ${FEATURE_COLUMNS}
+     SELECT reviewCount, correctCount, tense, voice, mood, "case", number
      FROM slot_totals CROSS JOIN slots USING (slot_key)`,
     { $language: language, $limit: RECENT_REVIEW_LIMIT, $again: Grade.Again },
   );
@@ -49,7 +50,7 @@ export async function readTopicAccuracies(
     .sort((first, second) => first.accuracy - second.accuracy);
 }
 
-function groupByTopic(slotTotals: SlotTotals[], featureNames: FeatureName[]): TopicAccuracy[] {
+function groupByTopic(slotTotals: SlotTotals[], featureNames: TopicFeature[]): TopicAccuracy[] {
   const totalsByCode = new Map<
     string,
     { features: Features; reviewCount: number; correctCount: number }

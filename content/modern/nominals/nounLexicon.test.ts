@@ -15,7 +15,7 @@ describe('the noun lexicon', () => {
   it.each([
     ['ζημιά', 'gen.pl', ['ζημιών']],
     ['ουράνιο', 'gen.sg', ['ουρανίου']],
-    ['κονδύλι', 'gen.pl', ['κονδυλίων']],
+    ['κονδύλι', 'gen.pl', ['κονδυλίων', 'κονδυλιών']],
     ['λάτρης', 'gen.sg', ['λάτρη']],
     ['βράχος', 'nom.pl', ['βράχοι', 'βράχια']],
   ])('lists only the standard spellings of %s in %s', (headword, slotCode, expectedSpellings) => {

@@ -32,6 +32,7 @@ verbs:
   strike: [strikes, struck, struck, striking]
   sweat: [sweats, sweated, sweated, sweating]
   traffic: [traffics, trafficked, trafficked, trafficking]
+  wet: [wets, wet, wet, wetting]
 
 # Verbs of several syllables that double their last consonant: admitted, admitting.
 doublingVerbs:
@@ -149,9 +150,11 @@ plurals:
   fiancé: fiancés
   gulf: gulfs
   hipparch: hipparchs
+  larva: larvae
   metropolis: metropolises
   monarch: monarchs
   mosquito: mosquitoes
+  nebula: nebulae
   oligarch: oligarchs
   omen: omens
   pancreas: pancreases
@@ -163,6 +166,7 @@ plurals:
   rain: rains
   rhinoceros: rhinoceroses
   specimen: specimens
+  spectrum: spectra
   staff: staffs
   stigma: stigmas
   stomach: stomachs
@@ -175,11 +179,16 @@ plurals:
 # positive: [comparative, superlative]
 degrees:
   bad: [worse, worst]
+  economic: [more economical, most economical]
   far: [farther, farthest]
   good: [better, best]
+  known: [better known, best known]
   little: [less, least]
+  main: [more important, most important]
   many: [more, most]
   much: [more, most]
+  nearby: [nearer, nearest]
+  well-known: [better known, best known]
 
 # Adjectives that take -er and -est. All others take "more" and "most".
 suffixedAdjectives:
@@ -474,8 +483,10 @@ determiners:
     each,
     enough,
     fewer,
+    half,
     his,
     his own,
+    last year's,
     less,
     more,
     most,
@@ -488,6 +499,10 @@ determiners:
     some,
     their,
     their own,
+    this year's,
+    tomorrow's,
+    tonight's,
+    yesterday's,
     your,
   ]
 

@@ -21,7 +21,9 @@ const nominal = (partOfSpeech, gloss, columns) => ({
 
 const LEXICON = {
   modern: {
+    ακούω: verb('hear', { otherGlosses: 'imperative=listen' }),
     βρέχει: verb('rain', { usage: 'impersonal intransitive' }),
+    γνωρίζω: verb('know', { usage: 'stative', otherGlosses: 'perfective=meet' }),
     γράφω: verb('write'),
     έρχομαι: verb('come', { usage: 'intransitive' }),
     θυμάμαι: verb('remember', { usage: 'stative' }),
@@ -30,10 +32,13 @@ const LEXICON = {
     πρέπει: verb('be necessary', { usage: 'impersonal' }),
     σηκώνω: verb('lift', { otherGlosses: 'passive=get up' }),
     φοβάμαι: verb('be afraid'),
+    αυτός: nominal('pronoun', 'he, this'),
+    γνωστός: nominal('adjective', 'known'),
     εγώ: nominal('pronoun', 'I'),
     ένας: nominal('article', 'a'),
     καλός: nominal('adjective', 'good'),
     φίλος: nominal('noun', 'friend'),
+    χθεσινός: nominal('adjective', "yesterday's"),
   },
   ancient: {
     αἰτιάομαι: verb('accuse', {
@@ -113,8 +118,18 @@ describe('Modern form glosses', () => {
     ['μπορώ', 'future indicative active first singular', 'I will be able to'],
     ['πρέπει', 'present indicative active third singular', 'it is necessary'],
     ['βρέχει', 'imperfect indicative active third singular', 'it was raining'],
+    ['γνωρίζω', 'imperfect indicative active first singular', 'I knew'],
+    ['γνωρίζω', 'aorist indicative active first singular', 'I met'],
+    ['ακούω', 'present imperative active second singular', 'listen!'],
     ['καλός', 'nominative plural f', 'good ones'],
     ['καλός', 'nominative singular m comparative', 'better one'],
+    ['καλός', 'nominative singular m superlative', 'very good one'],
+    ['γνωστός', 'nominative plural m comparative', 'better known ones'],
+    ['χθεσινός', 'genitive singular f', "of yesterday's"],
+    ['αυτός', 'nominative singular n', 'it, this'],
+    ['αυτός', 'genitive plural m', 'of them, of these'],
+    ['αυτός', 'accusative plural m weak', 'them'],
+    ['αυτός', 'genitive plural m weak', 'their, to them'],
     ['φίλος', 'vocative singular', 'friend!'],
     ['εγώ', 'genitive singular weak', 'my, to me'],
     ['ένας', 'genitive singular f', 'of a'],

@@ -25,6 +25,11 @@ const GENDER_SERIES_BY_GLOSS: Record<string, Record<Gender, string>> = {
   'self, same': { m: 'he himself', f: 'she herself', n: 'it itself' },
 };
 
+/** The personal pronouns that are also demonstratives, by their whole gloss: Modern αυτός. */
+const DEMONSTRATIVES_BY_GLOSS: Record<string, Record<GrammaticalNumber, string>> = {
+  'he, this': { singular: 'this', plural: 'these' },
+};
+
 const CASE_FORMS: PronounForms[] = [
   { subject: 'I', object: 'me', possessive: 'my' },
   { subject: 'you', object: 'you', possessive: 'your' },
@@ -58,10 +63,14 @@ function inflectPronoun(word: string, number: GrammaticalNumber): PronounForms {
 export function derivePronounInflections(gloss: string): PronounInflections {
   const sense = getFirstSense(gloss);
   const series = GENDER_SERIES_BY_GLOSS[gloss] ?? GENDER_SERIES.find(({ m }) => m === sense);
+  const inflectGender = (gender: Gender, number: GrammaticalNumber): PronounForms => ({
+    ...inflectPronoun(series?.[gender] ?? sense, number),
+    demonstrative: DEMONSTRATIVES_BY_GLOSS[gloss]?.[number],
+  });
   const inflectGenders = (number: GrammaticalNumber): Record<Gender, PronounForms> => ({
-    m: inflectPronoun(series?.m ?? sense, number),
-    f: inflectPronoun(series?.f ?? sense, number),
-    n: inflectPronoun(series?.n ?? sense, number),
+    m: inflectGender('m', number),
+    f: inflectGender('f', number),
+    n: inflectGender('n', number),
   });
   return {
     kind: 'pronoun',

@@ -23,6 +23,8 @@ export const OTHER_SENSE_KEYS = [
   'secondAorist',
   'secondPerfect',
   'perfect',
+  'perfective',
+  'imperative',
   'participle',
 ] as const;
 export type OtherSenseKey = (typeof OTHER_SENSE_KEYS)[number];
@@ -59,6 +61,8 @@ export interface PronounForms extends DegreeForms {
   subject: string;
   object: string;
   possessive?: string;
+  /** The second meaning of the strong forms of Modern αυτός. */
+  demonstrative?: string;
 }
 
 /** Pronouns, articles, numerals and quantifiers: the words that take neither "the" nor "one". */

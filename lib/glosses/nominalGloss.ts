@@ -1,7 +1,12 @@
 import type { Language } from '@/lib/grammar/categories';
 import type { Case, Degree, Features } from '@/lib/grammar/features';
 
-import type { AdjectiveInflections, NounInflections, PronounInflections } from './glossInflections';
+import type {
+  AdjectiveInflections,
+  NounInflections,
+  PronounForms,
+  PronounInflections,
+} from './glossInflections';
 
 const CASE_PREPOSITIONS: Partial<Record<Case, string>> = { genitive: 'of', dative: 'to' };
 
@@ -23,28 +28,32 @@ export function composeNounGloss(
   return markCase(noun[features.number ?? 'singular'], features, language);
 }
 
+function inflectDegree(
+  adjective: Omit<AdjectiveInflections, 'kind'>,
+  degree: Degree,
+  language: Language,
+): string {
+  // The Modern superlative in -ότατος is absolute. The relative one is the comparative with an article.
+  if (language === 'modern' && degree === 'superlative') return `very ${adjective.positive}`;
+  return adjective[degree] ?? `${DEGREE_ADVERBS[degree]} ${adjective.positive}`;
+}
+
 export function composeAdjectiveGloss(
   adjective: Omit<AdjectiveInflections, 'kind'>,
   features: Features,
   language: Language,
 ): string {
   const { degree, number } = features;
-  const modifier = degree
-    ? (adjective[degree] ?? `${DEGREE_ADVERBS[degree]} ${adjective.positive}`)
-    : adjective.positive;
+  const modifier = degree ? inflectDegree(adjective, degree, language) : adjective.positive;
   const head = number === 'plural' ? 'ones' : 'one';
   const nounPhrase = adjective.isPostpositive ? `${head} ${modifier}` : `${modifier} ${head}`;
   return markCase(nounPhrase, features, language);
 }
 
-export function composePronounGloss(
-  pronoun: PronounInflections,
-  features: Features,
-  language: Language,
-): string {
-  const { number = 'singular', gender = 'm', case: grammaticalCase = 'nominative' } = features;
-  const { subject, object, possessive, ...degreeForms } = pronoun[number][gender];
-  const degreeForm = features.degree && degreeForms[features.degree];
+function declinePronoun(forms: PronounForms, features: Features, language: Language): string {
+  const { case: grammaticalCase = 'nominative' } = features;
+  const { subject, object, possessive } = forms;
+  const degreeForm = features.degree && forms[features.degree];
   if (grammaticalCase === 'nominative' || grammaticalCase === 'vocative') {
     return markCase(degreeForm ?? subject, features, language);
   }
@@ -55,4 +64,17 @@ export function composePronounGloss(
   }
   const preposition = CASE_PREPOSITIONS[grammaticalCase];
   return [preposition, degreeForm ?? object].filter(Boolean).join(' ');
+}
+
+export function composePronounGloss(
+  pronoun: PronounInflections,
+  features: Features,
+  language: Language,
+): string {
+  const forms = pronoun[features.number ?? 'singular'][features.gender ?? 'm'];
+  const gloss = declinePronoun(forms, features, language);
+  const { demonstrative } = forms;
+  if (!demonstrative || features.variant === 'weak') return gloss;
+  const demonstrativeForms = { subject: demonstrative, object: demonstrative };
+  return `${gloss}, ${declinePronoun(demonstrativeForms, features, language)}`;
 }

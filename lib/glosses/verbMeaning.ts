@@ -19,12 +19,21 @@ const PRESENT_MEANING_TENSES: Partial<Record<Tense, Tense>> = {
   futurePerfect: 'future',
 };
 
+const IMPERFECTIVE_TENSES: Tense[] = ['present', 'imperfect', 'futureContinuous'];
+
 function createActiveMeaning(sense: VerbSense): VoiceMeaning {
   return { sense, diathesis: 'active' };
 }
 
 function lacksActive(verb: VerbInflections, tense: Tense): boolean {
   return verb.deponent !== undefined || verb.tensesWithoutActive?.includes(tense) === true;
+}
+
+function resolveActive(verb: VerbInflections, { tense = 'present', mood }: Features): VoiceMeaning {
+  const { main, perfective, imperative } = verb.senses;
+  if (imperative && mood === 'imperative') return createActiveMeaning(imperative);
+  if (perfective && !IMPERFECTIVE_TENSES.includes(tense)) return createActiveMeaning(perfective);
+  return createActiveMeaning(main);
 }
 
 function resolveMiddle(verb: VerbInflections, tense: Tense): VoiceMeaning {
@@ -71,7 +80,7 @@ export function resolveVerbMeaning(verb: VerbInflections, features: Features): V
 
   switch (voice) {
     case 'active':
-      return { ...createActiveMeaning(verb.senses.main), tense };
+      return { ...resolveActive(verb, features), tense };
     case 'middle':
       return { ...resolveMiddle(verb, tense), tense };
     case 'passive':

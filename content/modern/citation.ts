@@ -30,9 +30,10 @@ export function findPrincipalParts(forms: InflectedForm[]): InflectedForm[] {
   return [...new Set(parts)];
 }
 
-function abbreviateForm({ text, endingIndex }: InflectedForm, headword: string): string {
+/** Returns the ending of a form after a hyphen, or null if `headword` has another stem. */
+function abbreviateForm({ text, endingIndex }: InflectedForm, headword: string): string | null {
   const sharesStem = endingIndex !== null && headword.startsWith(text.slice(0, endingIndex));
-  return sharesStem ? `-${text.slice(endingIndex)}` : text;
+  return sharesStem ? `-${text.slice(endingIndex)}` : null;
 }
 
 /** Returns a noun's article (ο/η), or the feminine and neuter of a word of three genders (-ή, -ό). */
@@ -44,8 +45,10 @@ export function formatCitationSuffix(
   if (nounGenders.length > 0) {
     return nounGenders.map((gender) => DEFINITE_ARTICLES[gender]).join('/');
   }
-  const suffixes = (['f', 'n'] as const)
-    .flatMap((gender) => findForm(forms, { ...citationForm.features, gender }) ?? [])
-    .map((form) => abbreviateForm(form, citationForm.text));
-  return suffixes.length > 0 ? suffixes.join(', ') : null;
+  const genderForms = (['f', 'n'] as const).flatMap(
+    (gender) => findForm(forms, { ...citationForm.features, gender }) ?? [],
+  );
+  if (genderForms.length === 0) return null;
+  const endings = genderForms.map((form) => abbreviateForm(form, citationForm.text));
+  return (endings.includes(null) ? genderForms.map(({ text }) => text) : endings).join(', ');
 }

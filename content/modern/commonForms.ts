@@ -3,7 +3,7 @@ import type { PartOfSpeech } from '@/lib/grammar/categories';
 import { getCommonCount, type CommonCounts } from '../studyOrder/commonCount';
 import { orderStudyForms } from '../studyOrder/orderStudyForms';
 import type { InflectedForm, StudyForm } from '../types';
-import { getMainWord, matchesAnySelector } from './cells';
+import { getMainWord, matchesAnySelector, matchesSelector } from './cells';
 import type { Lemma } from './lexicon/readLemmas';
 import { getSlotShare, getVoiceShare } from './slotShares';
 
@@ -27,12 +27,27 @@ const REPEATED_NOMINAL_FORM_FRACTION = 0.01;
 /** A principal part of a voice with a lower share is not common. */
 const MINIMUM_VOICE_SHARE = 0.1;
 
+/** The fraction of its share that a cell keeps for each selector of `rareCells` that it matches. */
+const RARE_CELL_FRACTION = 0.03;
+
 export interface RankedParadigm {
   lemma: Lemma;
   rank: number;
   forms: InflectedForm[];
   citationForm: InflectedForm;
   principalParts: InflectedForm[];
+}
+
+function getFormShare({ features }: InflectedForm, lemma: Lemma): number {
+  const matchCount = lemma.rareCells.filter((selector) =>
+    matchesSelector(features, selector),
+  ).length;
+  return getSlotShare(features, lemma.passivePercent) * RARE_CELL_FRACTION ** matchCount;
+}
+
+function isCommonPrincipalPart({ features }: InflectedForm, lemma: Lemma): boolean {
+  if (features.mood === 'participle') return !matchesAnySelector(features, lemma.rareCells);
+  return getVoiceShare(features, lemma.passivePercent) >= MINIMUM_VOICE_SHARE;
 }
 
 /**
@@ -46,7 +61,7 @@ function poolShares(paradigm: RankedParadigm): Map<InflectedForm, number> {
   const entries = forms
     .map((form) => ({
       form,
-      share: getSlotShare(form.features, lemma.passivePercent),
+      share: getFormShare(form, lemma),
       priority: Number(form === citationForm || principalParts.includes(form)),
     }))
     .sort((first, second) => second.priority - first.priority || second.share - first.share);
@@ -78,11 +93,7 @@ function countCommonForms({ lemma, rank, forms }: RankedParadigm): number {
 export function selectCommonForms(paradigm: RankedParadigm): StudyForm[] {
   const { lemma, forms, citationForm, principalParts } = paradigm;
   const shares = poolShares(paradigm);
-  const commonParts = principalParts.filter(
-    ({ features }) =>
-      features.mood === 'participle' ||
-      getVoiceShare(features, lemma.passivePercent) >= MINIMUM_VOICE_SHARE,
-  );
+  const commonParts = principalParts.filter((part) => isCommonPrincipalPart(part, lemma));
   return orderStudyForms(forms, {
     headword: lemma.headword,
     getWeight: (form) => shares.get(form) ?? 0,

@@ -73,6 +73,7 @@ describe('declined words', () => {
     ['καλός', 'nom.sg.f.comp', 'καλύτερη'],
     ['τρεις', 'gen.pl.n', 'τριών'],
     ['ο', 'acc.pl.f', 'τις'],
+    ['στον', 'acc.pl.f', 'στις'],
     ['ένας', 'gen.sg.m', 'ενός'],
     ['εγώ', '1.acc.sg', 'εμένα'],
     ['εγώ', '1.acc.sg.weak', 'με'],
@@ -86,6 +87,7 @@ describe('declined words', () => {
     ['γιατρός', 'ο/η'],
     ['καλός', '-ή, -ό'],
     ['ο', 'η, το'],
+    ['πολύς', 'πολλή, πολύ'],
     ['γράφω', null],
   ])('cites %s with %s', (headword, expectedSuffix) => {
     expect(getEntry(headword).generateParadigm().citationSuffix).toBe(expectedSuffix);
@@ -144,6 +146,8 @@ describe('verbs', () => {
     ['έρχομαι', 'aor.imp.act.2.sg', 'έλα'],
     ['υπάρχω', 'impf.ind.act.3.sg', 'υπήρχε'],
     ['αναλαμβάνω', 'aor.ind.act.1.sg', 'ανέλαβα'],
+    ['προϋποθέτω', 'impf.ind.act.3.sg', 'προϋπέθετε'],
+    ['επιλέγω', 'aor.imp.act.2.sg', 'επίλεξε'],
     ['θέλω', 'impf.ind.act.1.sg', 'ήθελα'],
     ['ακούω', 'pres.ind.act.2.sg', 'ακούς'],
     ['θυμάμαι', 'aor.ind.pass.1.sg', 'θυμήθηκα'],
@@ -158,6 +162,12 @@ describe('verbs', () => {
   it.each([
     ['αγαπάω', 'pres.ind.act.1.sg', ['αγαπώ']],
     ['γράφω', 'fut.ind.act.3.pl', ['θα γράψουνε']],
+    ['θέλω', 'pres.ind.act.2.sg', ['θες']],
+    ['αναφέρω', 'aor.imp.act.2.pl', ['αναφέρτε']],
+    ['επιβάλλω', 'aor.imp.act.2.pl', []],
+    ['πηγαίνω', 'pres.ind.act.3.sg', ['πάει']],
+    ['πηγαίνω', 'futcont.ind.act.3.sg', []],
+    ['κάνω', 'futcont.ind.act.3.pl', ['θα κάνουνε']],
   ])('lists the standard alternatives of %s in the %s', (headword, slotCode, expectedTexts) => {
     expect(getForm(headword, slotCode).alternatives).toEqual(expectedTexts);
   });
@@ -207,6 +217,13 @@ describe('common forms', () => {
 
   it('excludes the passive of a verb that seldom uses it', () => {
     expect(getCommonTexts('βλέπω')).not.toContain('βλέπομαι');
+  });
+
+  it.each([
+    ['θέλω', 'θελήσατε'],
+    ['κάνω', 'καμωμένος'],
+  ])('excludes a cell that the row of %s marks as rare', (headword, rareText) => {
+    expect(getCommonTexts(headword)).not.toContain(rareText);
   });
 
   it('includes a cell that the row marks as common', () => {

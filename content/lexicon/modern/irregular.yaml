@@ -9,6 +9,11 @@
   n.singular: { nominative: το, genitive: του, accusative: το }
   n.plural: { nominative: τα, genitive: των, accusative: τα }
 
+# The preposition σε fused with the definite article.
+στον:
+  accusative.singular: { m: στον, f: στην/στη, n: στο }
+  accusative.plural: { m: στους, f: στις, n: στα }
+
 ένας:
   m.singular: { nominative: έν-ας, genitive: εν-ός, accusative: έν-αν/έν-α }
   f.singular: { nominative: μι-α/μί-α, genitive: μι-ας/μί-ας, accusative: μι-α/μί-α/μι-αν/μί-αν }
@@ -88,8 +93,10 @@
   n.plural: { nominative: τρ-ία, genitive: τρ-ιών, accusative: τρ-ία }
 
 τέσσερις:
-  m.plural: { nominative: τέσσερ-ις, genitive: τεσσάρ-ων, accusative: τέσσερ-ις }
-  f.plural: { nominative: τέσσερ-ις, genitive: τεσσάρ-ων, accusative: τέσσερ-ις }
+  m.plural:
+    { nominative: τέσσερ-ις/τέσσερ-εις, genitive: τεσσάρ-ων, accusative: τέσσερ-ις/τέσσερ-εις }
+  f.plural:
+    { nominative: τέσσερ-ις/τέσσερ-εις, genitive: τεσσάρ-ων, accusative: τέσσερ-ις/τέσσερ-εις }
   n.plural: { nominative: τέσσερ-α, genitive: τεσσάρ-ων, accusative: τέσσερ-α }
 
 δεκατρείς:

@@ -19,6 +19,7 @@ interface OptionalColumns {
   gender: Gender[];
   otherGlosses: string;
   commonCells: Features[];
+  rareCells: Features[];
   passivePercent: number | null;
 }
 
@@ -32,6 +33,7 @@ const DEFAULT_COLUMNS: OptionalColumns = {
   gender: [],
   otherGlosses: '',
   commonCells: [],
+  rareCells: [],
   passivePercent: null,
 };
 

@@ -70,6 +70,7 @@ export const ADJECTIVE_ROW = NOMINAL_ROW.extend({
 
 export const VERB_ROW = INFLECTED_ROW.extend({
   otherGlosses: z.string(),
+  rareCells: defineListColumn(parseSelector),
   present: definePrincipalPartColumn(ACTIVE_CONJUGATIONS),
   perfective: definePrincipalPartColumn(PERFECTIVE_ENDINGS),
   passivePresent: definePrincipalPartColumn(PASSIVE_CONJUGATIONS),

@@ -23,6 +23,8 @@ const PREVOCALIC_PREPOSITIONS = Object.entries({
   μετα: 'μετ',
   παρα: 'παρ',
   υπο: 'υπ',
+  // υπό has a diaeresis after προ: προϋπέθετα.
+  ϋπο: 'ϋπ',
   εκ: 'εξ',
   εγ: 'εν',
   εμ: 'εν',

@@ -70,13 +70,27 @@ function buildPerfectGerund(nonfinite: Cell): Cell {
   };
 }
 
+/** After a particle, a present that is spelled like the dependent (πάω) is read as perfective. */
+function removePerfectiveAlternatives(simpleCells: Cell[]): Cell[] {
+  const dependentTexts = selectCells(simpleCells, DEPENDENT)
+    .flatMap(({ spellings }) => spellings)
+    .map(({ text }) => text);
+  return simpleCells.map((cell) => {
+    if (!matchesSelector(cell.features, PRESENT)) return cell;
+    const spellings = cell.spellings.filter(({ text }) => !dependentTexts.includes(text));
+    // A verb with one stem for both aspects (κάνω) has no other spelling.
+    return spellings.length > 0 ? { ...cell, spellings } : cell;
+  });
+}
+
 /** Completes a verb: adds the tenses with θα, να and έχω, which replace the bare dependent. */
 export function addCompoundTenses(simpleCells: Cell[]): Cell[] {
   const nonfiniteCells = selectCells(simpleCells, NONFINITE);
+  const cellsAfterParticle = removePerfectiveAlternatives(simpleCells);
   return [
     ...simpleCells.filter(({ features }) => !matchesSelector(features, DEPENDENT)),
     ...PARTICLE_TENSES.flatMap(({ features, particle, simpleTense }) =>
-      addFeatures(prependToCells(particle, selectCells(simpleCells, simpleTense)), features),
+      addFeatures(prependToCells(particle, selectCells(cellsAfterParticle, simpleTense)), features),
     ),
     ...nonfiniteCells.flatMap(buildPerfectTenses),
     ...selectCells(nonfiniteCells, { voice: 'active' }).map(buildPerfectGerund),

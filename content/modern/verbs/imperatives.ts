@@ -43,8 +43,9 @@ function selectActivePluralEndings({ stem, endings }: PrincipalPart): string[] {
   if (endings === PERFECTIVE_ENDINGS.ώ) return ['είτε']; // δείτε
   if (endings === PERFECTIVE_ENDINGS['ω(ς)']) return ['τε']; // φάτε
   if (SIGMATIC_STEM.test(stem)) return ['τε']; // γράψτε
-  if (!LIQUID_STEM.test(stem)) return ['ετε']; // μάθετε
-  return countSyllables(stem) === 1 ? ['τε'] : ['ετε', 'τε']; // φέρτε; αναφέρετε
+  if (LIQUID_STEM.test(stem) && countSyllables(stem) === 1) return ['τε']; // φέρτε, βάλτε
+  if (stem.endsWith('ρ')) return ['ετε', 'τε']; // αναφέρετε, αναφέρτε
+  return ['ετε']; // μάθετε, επιβάλετε
 }
 
 function buildActivePlural(part: PrincipalPart): Spelling[] {

@@ -46,6 +46,7 @@ describe('readAncientVerbs', () => {
     ['πατέω', 'pres.inf.act', 'πατεῖν'],
     ['ἀμπέχω', 'impf.ind.act.3.sg', 'ἠμπεῖχε'],
     ['ἀποδιαιτάω', 'aor.ind.pass.1.sg', 'ἀπεδιῃτήθην'],
+    ['φθίνω', 'aor.ptcp.mid.gen.pl.m', 'φθιμένων'],
     ['δύναμαι', 'pres.opt.mp.3.sg', 'δύναιτο'],
     ['δεῖ', 'pres.ptcp.act.nom.sg.n', 'δέον'],
   ])('gives %s the %s %s', (headword, slotCode, expected) => {
@@ -57,6 +58,7 @@ describe('readAncientVerbs', () => {
     ['λύω', 'pres.ind.mp.2.sg', ['λύει']],
     ['λύω', 'aor.opt.act.2.sg', ['λύσαις']],
     ['ποιέω', 'pres.opt.act.1.sg', ['ποιοῖμι']],
+    ['διαπέτομαι', 'aor.inf.mid', ['διαπτάσθαι']],
     ['πράττω', 'pres.inf.act', ['πράσσειν']],
     ['συμφέρω', 'pres.ind.act.3.sg', ['ξυμφέρει']],
     ['εὑρίσκω', 'aor.ind.act.1.sg', ['εὗρον']],
@@ -77,6 +79,12 @@ describe('readAncientVerbs', () => {
     ['ἔξεστι', 'ἔξεστι ἐξέσται'],
   ])('lists the principal parts of %s', (headword, expected) => {
     expect(generateParadigm(headword).principalParts.join(' ')).toBe(expected);
+  });
+
+  it.each(['πατέω', 'καταπατέω', 'ἐκμαίνω'])('cites %s by an active form', (headword) => {
+    const citationForm = generateParadigm(headword).forms.find((form) => form.isCitation);
+
+    expect(citationForm.features.voice).toBe('active');
   });
 
   it('gives πράττω its vowel length and its alias', () => {

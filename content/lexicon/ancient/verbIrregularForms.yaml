@@ -472,6 +472,26 @@
     indicative:
       singular: { second: 'δ-έῃ / δ-έει' }
 
+πέτομαι: # The infinitive keeps its accent in compounds (Smyth 426 d)
+  aor.mid:
+    infinitive: πτ-έσθαι / πτά-σθαι
+
+φθίνω: # Smyth 688
+  aor.mid:
+    past:
+      singular: { first: ἐφθί-μην, second: ἔφθι-σο, third: ἔφθι-το }
+      plural: { first: ἐφθί-μεθα, second: ἔφθι-σθε, third: ἔφθι-ντο }
+    infinitive: φθί-σθαι
+    participles: [{ stem: φθι, type: μενος }]
+
+κίω:
+  pres.act:
+    participles: [{ stem: κι, type: ών }]
+
+σεύω:
+  perf.mp:
+    participles: [{ stem: ἐσσυ, type: μενος }]
+
 ὀνίνημι:
   aor.mid:
     past:

@@ -5,6 +5,11 @@ const FIRST_CONJUGATION_PRESENT: PersonalEndings = {
   plural: { first: ['όμαστε'], second: ['εστε', 'όσαστε'], third: ['ονται'] },
 };
 
+const LEARNED_FIRST_CLASS_PRESENT: PersonalEndings = {
+  singular: { first: ['ώμαι'], second: ['άσαι'], third: ['άται'] },
+  plural: { first: ['όμαστε', 'ώμεθα'], second: ['άστε', 'άσθε'], third: ['ώνται'] },
+};
+
 /** The singular of the present imperative (γράφου) is obsolete in every passive conjugation. */
 export const PASSIVE_CONJUGATIONS = {
   // First conjugation: γράφομαι
@@ -99,10 +104,7 @@ export const PASSIVE_CONJUGATIONS = {
   },
   // Learned verbs of the first class: εγγυώμαι
   ώμαι: {
-    present: {
-      singular: { first: ['ώμαι'], second: ['άσαι'], third: ['άται'] },
-      plural: { first: ['όμαστε', 'ώμεθα'], second: ['άστε', 'άσθε'], third: ['ώνται'] },
-    },
+    present: LEARNED_FIRST_CLASS_PRESENT,
     imperfect: {
       singular: { first: ['όμουν'], second: ['όσουν'], third: ['όταν', 'άτο'] },
       plural: {
@@ -110,6 +112,15 @@ export const PASSIVE_CONJUGATIONS = {
         second: ['όσασταν', 'όσαστε'],
         third: ['ώνταν', 'όνταν', 'ώντο'],
       },
+    },
+    imperative: { singular: [], plural: ['άστε'] },
+  },
+  // Those whose imperfect survives only in the third person: εκτιμώμαι, εκτιμάτο
+  'ώμαι(άτο)': {
+    present: LEARNED_FIRST_CLASS_PRESENT,
+    imperfect: {
+      singular: { first: [], second: [], third: ['άτο'] },
+      plural: { first: [], second: [], third: ['ώνταν', 'ώντο'] },
     },
     imperative: { singular: [], plural: ['άστε'] },
   },

@@ -6,12 +6,14 @@ const STOP_WORDS = new Set(
 const SUFFIX_PATTERN = /(?<=[a-z]{3})(?:ing|ness|ily|ly|ies|ied|ed|es|e|s|y)$/;
 const STEM_LENGTH = 6;
 
+/** Rewrites the British -our as -or: "honour" becomes "honor". */
+export function foldBritishSpelling(text: string): string {
+  return text.replace(/(?<=[a-z]{2})our/, 'or');
+}
+
 /** Folds inflections and British spellings, so that "honoured" matches "honor". */
 function getStem(word: string): string {
-  return word
-    .replace(/(?<=[a-z]{2})our/, 'or')
-    .replace(SUFFIX_PATTERN, '')
-    .slice(0, STEM_LENGTH);
+  return foldBritishSpelling(word).replace(SUFFIX_PATTERN, '').slice(0, STEM_LENGTH);
 }
 
 function splitWords(text: string): string[] {

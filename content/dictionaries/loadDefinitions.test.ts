@@ -43,19 +43,27 @@ it.each([
   expect(definitionsById.get(id)).toEqual([{ level: 1, text, source }]);
 });
 
-it('warns and uses glosses in a development build without sources', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation();
+describe('a development build without sources', () => {
+  let warn, result;
 
-  const result = await loadDefinitions(ENTRIES, {
-    isRelease: false,
-    readFile: readUnavailableFile,
+  beforeEach(async () => {
+    warn = jest.spyOn(console, 'warn').mockImplementation();
+    result = await loadDefinitions(ENTRIES, { isRelease: false, readFile: readUnavailableFile });
   });
 
-  expect(result.hasDictionaries).toBe(false);
-  expect(result.definitionsById.get('grc-blemo')).toEqual([
-    { level: 1, text: 'stack', source: 'Deltos' },
-  ]);
-  expect(warn).toHaveBeenCalledWith(expect.stringContaining('DELTOS_SOURCES_DIRECTORY'));
+  it('defines a lemma by its gloss', () => {
+    expect(result.definitionsById.get('grc-blemo')).toEqual([
+      { level: 1, text: 'stack', source: 'Deltos' },
+    ]);
+  });
+
+  it('reports that it has no dictionaries', () => {
+    expect(result.hasDictionaries).toBe(false);
+  });
+
+  it('names the mirror variable in a warning', () => {
+    expect(warn).toHaveBeenCalledWith(expect.stringContaining('DELTOS_SOURCES_DIRECTORY'));
+  });
 });
 
 it('fails in a release build without sources', async () => {

@@ -1,6 +1,7 @@
 import type { Language } from '@/lib/grammar/categories';
 
 import type { LexiconEntry, VerificationResult } from '../types';
+import { createVerificationResult } from '../verificationResult';
 import { loadDefinitions, type DefinitionOptions } from './loadDefinitions';
 
 /** Measures the share of each language's lemmas with a dictionary definition and an etymology. */
@@ -24,13 +25,7 @@ export async function verifyDictionaries(
       .filter((entry) => !isCovered(entry))
       .map(({ location, headword, gloss }) => `${location}: ${headword} "${gloss}"`);
     const totalCount = languageEntries.length;
-    return {
-      label,
-      matchCount: totalCount - mismatches.length,
-      totalCount,
-      minimumRate,
-      mismatches,
-    };
+    return createVerificationResult({ label, totalCount, minimumRate, mismatches });
   }
 
   return [

@@ -61,7 +61,8 @@ function parseStep(text: string, cell: EtymologyCell): ParsedStep {
 
   const termTexts = termWords.length === 0 ? [] : termWords.join(' ').split(' + ');
   const expectsTerms = !RELATIONS_WITHOUT_TERMS.includes(relation);
-  if (expectsTerms !== termTexts.length > 0) {
+  const hasTerms = termTexts.length > 0;
+  if (hasTerms !== expectsTerms) {
     throw createSyntaxError(
       cell,
       `relation "${relation}" takes ${expectsTerms ? 'at least one term' : 'no terms'}`,

@@ -8,6 +8,7 @@ import type {
 
 import { measureGlossOverlap } from '../dictionaries/glossOverlap';
 import { removeGovernedCases } from '../glosses/glossColumns';
+import { groupByKeys } from '../groupByKeys';
 import type { LexiconEntry } from '../types';
 import { DEFAULT_LANGUAGE_CODES, LANGUAGE_NAMES, LEXICON_LANGUAGES } from './languages';
 import { parseEtymology, type ParsedStep, type ParsedTerm } from './parseEtymology';
@@ -24,15 +25,6 @@ const DESCENT_RELATIONS: EtymologyRelation[] = [
   'diminutive',
   'variant',
 ];
-
-function createHeadwordIndex(entries: LexiconEntry[]): HeadwordIndex {
-  const index: HeadwordIndex = new Map();
-  for (const entry of entries) {
-    const key = `${entry.language}:${entry.headword}`;
-    index.set(key, [...(index.get(key) ?? []), entry]);
-  }
-  return index;
-}
 
 /**
  * Returns the only lemma other than `entry` that `term` can denote. A term with a gloss denotes
@@ -89,8 +81,9 @@ function findAncestor(
   for (const { qualifier, relation, terms } of chain) {
     const [term, ...otherTerms] = terms;
     const isDescent = DESCENT_RELATIONS.includes(relation) && !qualifier && otherTerms.length === 0;
-    if (!term || !isDescent || term.languageCode === DEFAULT_LANGUAGE_CODES.modern)
+    if (!term || !isDescent || term.languageCode === DEFAULT_LANGUAGE_CODES.modern) {
       return undefined;
+    }
 
     const ancestor = findLinkedEntry(term, entry, index);
     if (ancestor) return isSameWord(ancestor, entry) ? ancestor : undefined;
@@ -103,7 +96,7 @@ function findAncestor(
  * result omits a lemma that has neither an etymology nor a descendant.
  */
 export function resolveEtymologies(entries: LexiconEntry[]): Map<string, Etymology> {
-  const index = createHeadwordIndex(entries);
+  const index = groupByKeys(entries, ({ language, headword }) => [`${language}:${headword}`]);
   const etymologiesById = new Map<string, Etymology>();
 
   function getOrCreateEtymology(lemmaId: string): Etymology {

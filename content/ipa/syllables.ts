@@ -5,8 +5,8 @@ export interface Phone {
   isStressed?: boolean;
 }
 
-export const STRESS_MARK = 'ˈ';
-export const SYLLABLE_BREAK = '.';
+const STRESS_MARK = 'ˈ';
+const SYLLABLE_BREAK = '.';
 
 /**
  * Writes the phones of one word with syllable breaks and stress marks. Each syllable begins with

@@ -4,6 +4,7 @@ import type { Language } from '@/lib/grammar/categories';
 
 import { readMirrorFile } from '../sources/mirror';
 import type { LexiconEntry, VerificationResult } from '../types';
+import { createVerificationResult } from '../verificationResult';
 import { LENGTH_MARK, PITCH_MARKS } from './ancientIpa';
 import { transcribeToIpa } from './transcribe';
 
@@ -109,12 +110,6 @@ export function verifyIpa(entries: LexiconEntry[], language: Language): Verifica
       )
       .map(({ headword, actual, expected }) => `${headword}\t${actual}\t${expected.join(' | ')}`);
     const totalCount = sharedWords.length;
-    return {
-      label,
-      matchCount: totalCount - mismatches.length,
-      totalCount,
-      minimumRate,
-      mismatches,
-    };
+    return createVerificationResult({ label, totalCount, minimumRate, mismatches });
   });
 }

@@ -67,8 +67,13 @@ it('reads an earlier download from the cache', async () => {
   await expect(readText(fetchOffline)).resolves.toBe('abc');
 });
 
-it('rejects a download with another checksum and does not cache it', async () => {
+it('rejects a download with another checksum', async () => {
   await expect(readText(createFetch('abd'))).rejects.toThrow('expected SHA-256');
+});
+
+it('does not cache a download with another checksum', async () => {
+  await Promise.allSettled([readText(createFetch('abd'))]);
+
   await expect(readText(createFetch('abc'))).resolves.toBe('abc');
 });
 

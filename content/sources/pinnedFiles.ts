@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { z } from 'zod';
 
+import { writeFileAtomically } from '../build/files';
 import { readTable } from '../lexicon/readTable';
 import { getMirrorDirectory, hasMirrorFile, readMirrorFile } from './mirror';
 
@@ -17,7 +18,7 @@ const PINNED_FILE_SCHEMA = z.object({
 /** A file of a GitHub repository at a fixed commit. */
 export type PinnedFile = z.infer<typeof PINNED_FILE_SCHEMA>;
 
-export interface DownloadOptions {
+interface DownloadOptions {
   fetch: (url: string, init: { signal: AbortSignal }) => Promise<Response>;
   cacheDirectory: string;
   /** Limits the wait for the response headers, not the transfer of the body. */
@@ -55,11 +56,7 @@ export async function readPinnedFile(
 
   const url = `https://raw.githubusercontent.com/${file.repository}/${file.commit}/${file.path}`;
   const bytes = verifyChecksum(await downloadFile(url, options), file, url);
-  // The rename is atomic, so an interrupted build leaves no truncated file at cachePath.
-  const temporaryPath = `${cachePath}.${process.pid}.tmp`;
-  mkdirSync(options.cacheDirectory, { recursive: true });
-  writeFileSync(temporaryPath, bytes);
-  renameSync(temporaryPath, cachePath);
+  writeFileAtomically(cachePath, bytes);
   return bytes;
 }
 

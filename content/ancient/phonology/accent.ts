@@ -6,10 +6,10 @@ import {
   getAccentType,
   hasFinalAiOrOi,
   replaceNucleus,
+  type AccentType,
 } from './syllables';
-import type { AccentType } from './syllables';
 
-export interface Accent {
+interface Accent {
   /** Counted from the start of the word, from 0. */
   syllableIndex: number;
   type: AccentType;

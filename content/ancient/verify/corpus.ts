@@ -29,7 +29,7 @@ const CORONIS_PATTERN = new RegExp(
   `^[βγδζθκλμνξπστφχψ].*(?:${SMOOTH_BREATHING}|${ROUGH_BREATHING})`,
 );
 
-const TAG_POSITIONS: Partial<Record<FeatureName, number>> = {
+const TAG_INDEXES: Partial<Record<FeatureName, number>> = {
   person: 1,
   number: 2,
   tense: 3,
@@ -72,10 +72,10 @@ export function isSameWord(token: string, spelling: string): boolean {
 /** True if `tag` has every feature in `features` but degree and variant, which it marks unevenly. */
 export function agreesWithTag(features: Features, tag: string): boolean {
   return FEATURE_NAMES.every((name) => {
-    const position = TAG_POSITIONS[name];
+    const tagIndex = TAG_INDEXES[name];
     const letters = lookUpFeature(TAG_LETTERS, features, name);
     return (
-      position === undefined || letters === undefined || letters.includes(tag.charAt(position))
+      tagIndex === undefined || letters === undefined || letters.includes(tag.charAt(tagIndex))
     );
   });
 }

@@ -1,8 +1,8 @@
+import { groupByKeys } from '@/content/groupByKeys';
 import type { InflectedForm, LexiconEntry, VerificationResult } from '@/content/types';
 
 import { countTokens, hasElisionOrCrasis, isSameWord, type CorpusForm } from './corpus';
 import { indexByCorpusLemma } from './corpusLemmas';
-import { groupByKeys } from './groupByKeys';
 
 interface TokenComparison extends CorpusForm {
   rank: number;

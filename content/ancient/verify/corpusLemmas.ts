@@ -1,7 +1,7 @@
+import { groupByKeys } from '@/content/groupByKeys';
 import type { LexiconEntry } from '@/content/types';
 
 import { removeAccent } from '../phonology/accent';
-import { groupByKeys } from './groupByKeys';
 
 /** The corpus lemma under which each of these headwords is counted. */
 const MERGED_HEADWORDS: Record<string, string> = {

@@ -1,4 +1,5 @@
 import type { InflectedForm, LexiconEntry, VerificationResult } from '@/content/types';
+import { createVerificationResult } from '@/content/verificationResult';
 
 import { findAccentError, findSpellingError } from '../phonology/validation';
 
@@ -41,11 +42,5 @@ export function checkOrthography(entries: LexiconEntry[]): VerificationResult {
     }
   }
   const label = 'Ancient: generated words that obey the rules of accent and breathing';
-  return {
-    label,
-    matchCount: totalCount - mismatches.length,
-    totalCount,
-    minimumRate: 1,
-    mismatches,
-  };
+  return createVerificationResult({ label, totalCount, minimumRate: 1, mismatches });
 }

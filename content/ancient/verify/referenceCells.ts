@@ -1,9 +1,9 @@
+import { groupByKeys } from '@/content/groupByKeys';
 import type { InflectedForm, LexiconEntry, VerificationResult } from '@/content/types';
 import { FEATURE_NAMES, type Features } from '@/lib/grammar/features';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
 
 import { createForm, removeLengthMarks } from '../phonology/spelling';
-import { groupByKeys } from './groupByKeys';
 
 /** One cell of a published paradigm. */
 export interface ReferenceCell {
@@ -87,11 +87,11 @@ export function summarizeComparisons(
   comparisons: CellComparison[],
   minimumRate: number,
 ): VerificationResult[] {
-  const summarize = (
-    measure: string,
+  const measureRate = (
+    rateName: string,
     isMatch: (comparison: CellComparison) => boolean,
   ): VerificationResult => ({
-    label: `Ancient, ${referenceName}: ${measure}`,
+    label: `Ancient, ${referenceName}: ${rateName}`,
     matchCount: comparisons.filter(isMatch).length,
     totalCount: comparisons.length,
     minimumRate: null,
@@ -100,8 +100,8 @@ export function summarizeComparisons(
       .map(({ description }) => description),
   });
   return [
-    { ...summarize('cells', ({ isMatch }) => isMatch), minimumRate },
-    summarize('primary forms', ({ isPrimaryMatch }) => isPrimaryMatch),
-    summarize('cells in use', ({ isMissing }) => !isMissing),
+    { ...measureRate('cells', ({ isMatch }) => isMatch), minimumRate },
+    measureRate('primary forms', ({ isPrimaryMatch }) => isPrimaryMatch),
+    measureRate('cells in use', ({ isMissing }) => !isMissing),
   ];
 }

@@ -1,7 +1,7 @@
+import { groupByKeys } from '@/content/groupByKeys';
 import { readMirrorFile } from '@/content/sources/mirror';
 
 import { parseCellKey, type CodeTables } from './cellKeys';
-import { groupByKeys } from './groupByKeys';
 import { createReferenceCell, type ReferenceCell } from './referenceCells';
 
 const UNIMORPH_FILE = 'unimorph/grc/grc.gz';

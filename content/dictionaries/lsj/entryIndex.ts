@@ -1,3 +1,4 @@
+import { groupByKeys } from '../../groupByKeys';
 import { createExactKey, createLooseKey } from './spellings';
 
 /** An entry that has not been parsed. Only about a tenth of LSJ is ever needed. */
@@ -66,12 +67,7 @@ function createFinder(
   listSpellings: (entry: RawEntry) => string[],
   createKey: (spelling: string) => string,
 ): EntryFinder {
-  const entriesByKey = new Map<string, RawEntry[]>();
-  for (const entry of entries) {
-    for (const key of new Set(listSpellings(entry).map(createKey))) {
-      entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
-    }
-  }
+  const entriesByKey = groupByKeys(entries, (entry) => listSpellings(entry).map(createKey));
   return (spelling) => entriesByKey.get(createKey(spelling)) ?? [];
 }
 

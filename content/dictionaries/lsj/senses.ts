@@ -122,13 +122,12 @@ function readSectionSenses(section: LocatedSection, lemma: LemmaQuery): LabeledS
     ({ first, text }, index) => {
       // A section's own heading governs only its first sense: later ones change voice or class.
       const governingHeadings = index === 0 ? headings : parents;
+      const headingTexts = governingHeadings.map((heading) => heading.text);
       return {
         sectionPath,
         divisionIndex,
         labels: inheritLabels(first.labels, governingHeadings.at(-1)?.labels ?? {}),
-        context: [...governingHeadings.map((heading) => heading.text), first.introduction].join(
-          ' ',
-        ),
+        context: [...headingTexts, first.introduction].join(' '),
         text,
       };
     },

@@ -1,3 +1,4 @@
+import { foldBritishSpelling } from '../glossOverlap';
 import { inheritLabels, NOUN_LABEL, readConstruction, readLabels, type Labels } from './labels';
 import { readPhrases } from './phrases';
 
@@ -87,7 +88,7 @@ function readClause(clause: string): Translation | null {
 
 /** Folds "to honour" and "an arm-pit" into the spellings of a gloss: "honor", "armpit". */
 function createGlossKey(text: string): string {
-  return text.replace(/^(?:to|an?|the|one’s) |-(?=\w)/g, '').replace(/(?<=[a-z]{2})our/, 'or');
+  return foldBritishSpelling(text.replace(/^(?:to|an?|the|one’s) |-(?=\w)/g, ''));
 }
 
 /** Returns the first italic phrase of `markedText` that equals `glossSense`. */
@@ -114,7 +115,8 @@ function readPassage(passage: string): Translation[] {
       translations.push({ ...translation, labels });
     }
     // The translation of an example runs on until its citation.
-    const isExample: boolean = clause.includes('‹') && (!translation || !!translation.idiom);
+    const isExample: boolean =
+      clause.includes('‹') && (translation === null || translation.idiom !== undefined);
     continuesExample = isExample && !clause.includes('§');
   }
   return translations;

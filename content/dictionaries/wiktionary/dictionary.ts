@@ -3,7 +3,7 @@ import type { Sense } from '@/lib/lexicon/definitions';
 import { selectCandidate, type Candidate, type MatchKind } from '../selectCandidate';
 import { applySpellingRules, type SpellingRule } from '../spellingRules';
 import type { Dictionary, EntryReference, LemmaQuery } from '../types';
-import { indexMentions } from './mentions';
+import { createMentionFinder } from './mentions';
 import { parsePage, type WordSection } from './parsePage';
 
 /** From the lexicon's headword to the titles under which Wiktionary may list the same verb. */
@@ -58,7 +58,7 @@ function createCandidates(
 
 /** `pages` maps a page title to its wikitext. */
 export function createWiktionaryDictionary(pages: Record<string, string>): Dictionary {
-  const mentions = indexMentions(pages);
+  const findMentions = createMentionFinder(pages);
   const readSections = (title: string): WordSection[] => parsePage(pages[title] ?? '');
 
   function findPageSenses(lemma: LemmaQuery): Sense[] {
@@ -77,7 +77,7 @@ export function createWiktionaryDictionary(pages: Record<string, string>): Dicti
   }
 
   function findMentionedSenses({ headword, gloss }: LemmaQuery): Sense[] {
-    const candidates = (mentions.get(headword) ?? []).map((text): Candidate => ({
+    const candidates = findMentions(headword).map((text): Candidate => ({
       senses: [{ level: 1, text }],
       matchKind: 'tentative',
       hasGrammarConflict: false,

@@ -1,3 +1,4 @@
+import { groupByKeys } from '../../groupByKeys';
 import { renderTemplate } from './templates';
 import { getGreekWikitext, renderWikitext } from './wikitext';
 
@@ -12,19 +13,19 @@ const MENTION_PATTERNS = [
 ];
 
 /**
- * Returns, by word, the translations with which pages mention it, mostly in their lists of related
- * terms. They cover words that have no page of their own.
+ * Returns a function that lists the translations with which `pages` mention a word, mostly in their
+ * lists of related terms. They cover words that have no page of their own.
  */
-export function indexMentions(pages: Record<string, string>): Map<string, string[]> {
-  const translationsByWord = new Map<string, string[]>();
-  for (const wikitext of Object.values(pages).map(getGreekWikitext)) {
-    const mentions = MENTION_PATTERNS.flatMap((pattern) => [...wikitext.matchAll(pattern)]);
-    for (const [, word = '', translation = ''] of mentions) {
-      const text = renderWikitext(translation, renderTemplate);
+export function createMentionFinder(pages: Record<string, string>): (word: string) => string[] {
+  const mentions = Object.values(pages)
+    .map(getGreekWikitext)
+    .flatMap((wikitext) => MENTION_PATTERNS.flatMap((pattern) => [...wikitext.matchAll(pattern)]))
+    .map(([, word = '', translation = '']) => ({ word, translation }));
+  const mentionsByWord = groupByKeys(mentions, ({ word }) => [word]);
+
+  return (word) =>
+    (mentionsByWord.get(word) ?? [])
+      .map(({ translation }) => renderWikitext(translation, renderTemplate))
       // The patterns stop at the bar of a piped link, which leaves the link unclosed.
-      if (text.includes('[')) continue;
-      translationsByWord.set(word, [...(translationsByWord.get(word) ?? []), text]);
-    }
-  }
-  return translationsByWord;
+      .filter((text) => !text.includes('['));
 }

@@ -66,7 +66,8 @@ export function renderTemplate({ name, positional, named }: Template): string {
   if (DERIVATION_TEMPLATE_PATTERN.test(name)) {
     const [, word = '', , gloss] = positional;
     // The further arguments of "participle of" are grammatical tags.
-    return `${name} ${formatMention(word, named.t ?? named.gloss ?? (name === 'participle of' ? undefined : gloss))}`;
+    const positionalGloss = name === 'participle of' ? undefined : gloss;
+    return `${name} ${formatMention(word, named.t ?? named.gloss ?? positionalGloss)}`;
   }
   if (SYNONYM_TEMPLATE_PATTERN.test(name)) return named.t ?? '';
   const [, render] = TEMPLATE_RENDERERS.find(([names]) => names.includes(name)) ?? [];

@@ -22,6 +22,19 @@ const ENTITIES: Record<string, string> = {
   '&hellip;': '…',
 };
 
+/** Repairs what templates without text leave behind. The rules apply in this order. */
+const PUNCTUATION_RULES: Record<string, [pattern: RegExp, replacement: string]> = {
+  emptyParentheses: [/\(\s*\)/g, ''],
+  repeatedCommas: [/,(?:\s*,)+/g, ','],
+  repeatedSpaces: [/\s+/g, ' '],
+  straySpace: [/ (?=[,;:)])|(?<=\()[ :]+/g, ''],
+  danglingSeparator: [/:(?=\))|, or ?$/g, ''],
+  missingSpace: [/[,:](?=\p{L})/gu, '$& '],
+  adjacentLabels: [/^(\([^()]*)\),? \(/, '$1, '],
+  outerPunctuation: [/^[ ,;:]+|(?:[ ,;:]|(?<!\.|\betc)\.)+$/g, ''],
+  colonAfterLabels: [/^(\([^()]*\)):/, '$1'],
+};
+
 /** Returns the Modern Greek part of a page, without comments, footnotes, categories and images. */
 export function getGreekWikitext(pageWikitext: string): string {
   const greekWikitext = GREEK_SECTION_PATTERN.exec(pageWikitext)?.[1] ?? '';
@@ -46,6 +59,13 @@ function expandTemplates(text: string, renderTemplate: (template: Template) => s
   return expandedText === text ? text : expandTemplates(expandedText, renderTemplate);
 }
 
+function normalizePunctuation(text: string): string {
+  return Object.values(PUNCTUATION_RULES).reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
 /** Returns one line of wikitext as plain text, without final punctuation. */
 export function renderWikitext(
   line: string,
@@ -55,15 +75,6 @@ export function renderWikitext(
     .replace(WIKILINK_PATTERN, '$1')
     .replace(EXTERNAL_LINK_PATTERN, '$1')
     .replace(FORMATTING_PATTERN, '');
-  return expandTemplates(unlinkedLine, renderTemplate)
-    .replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? '')
-    .replace(/\(\s*\)/g, '')
-    .replace(/,(?:\s*,)+/g, ',')
-    .replace(/\s+/g, ' ')
-    .replace(/ (?=[,;:)])|(?<=\()[ :]+/g, '')
-    .replace(/:(?=\))|, or ?$/g, '')
-    .replace(/[,:](?=\p{L})/gu, '$& ')
-    .replace(/^(\([^()]*)\),? \(/, '$1, ')
-    .replace(/^[ ,;:]+|(?:[ ,;:]|(?<!\.|\betc)\.)+$/g, '')
-    .replace(/^(\([^()]*\)):/, '$1');
+  const text = expandTemplates(unlinkedLine, renderTemplate);
+  return normalizePunctuation(text.replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? ''));
 }

@@ -23,8 +23,9 @@ export interface MixedSuffixes {
 
 /** Accents the last syllable of `base`, unless `suffix` has an accent. */
 export function attachSuffix(base: string, suffix: string): string {
-  if (base === SMOOTH_BREATHING || base === ROUGH_BREATHING)
+  if (base === SMOOTH_BREATHING || base === ROUGH_BREATHING) {
     return `-${addBreathing(suffix, base)}`;
+  }
   const word = base.includes('-') ? `${base}${suffix}` : `${base}-${suffix}`;
   return hasAccent(suffix) ? word : placePersistentAccent(word, countSyllables(base) - 1);
 }

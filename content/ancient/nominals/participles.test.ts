@@ -42,3 +42,11 @@ it('keeps α after ι in the feminine of the perfect', () => {
 
   expect(joinGenders(forms, 'genitive', 'singular')).toBe('λελυκότος λελυκυίας λελυκότος');
 });
+
+it.each([
+  ['παιδευ-ο', { text: 'παιδευόμενος', endingIndex: 6 }],
+  ['θηρευ-ο', { text: 'θηρευόμενος', endingIndex: 5 }],
+  ['κινδῡνευ-ο', { text: 'κινδυνευόμενος', endingIndex: 8 }],
+])('keeps the start of %s, whose last syllable other stems share', (stem, expected) => {
+  expect(declineParticiple(stem, 'μενος', {})[0]).toMatchObject(expected);
+});

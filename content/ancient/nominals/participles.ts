@@ -1,6 +1,8 @@
 import type { InflectedForm } from '@/content/types';
 import type { Features } from '@/lib/grammar/features';
 
+import { removeLengthMarks } from '../phonology/spelling';
+import { findNuclei } from '../phonology/syllables';
 import { ADJECTIVE_ENDINGS } from './adjectiveEndings';
 import { listGenderForms } from './caseTable';
 import { attachSuffix, declineMixed, type MixedSuffixes } from './mixedDeclension';
@@ -30,6 +32,42 @@ export const PARTICIPLE_TYPES = [
   'μένος',
 ] as ParticipleType[];
 
+function declineStem(stem: string, type: ParticipleType, features: Features): InflectedForm[] {
+  const tables =
+    type === 'μενος' || type === 'μένος'
+      ? attachGenderEndings(attachSuffix(stem, type.replace('ος', '')), ADJECTIVE_ENDINGS.ἀγαθός)
+      : declineMixed(stem, PARTICIPLE_SUFFIXES[type]);
+  return listGenderForms(tables, features);
+}
+
+const declensionCache = new Map<string, InflectedForm[]>();
+
+/** Participles are a large part of all forms, and many stems end in the same syllable. */
+function getCachedDeclension(
+  stemEnd: string,
+  type: ParticipleType,
+  features: Features,
+): InflectedForm[] {
+  const cacheKey = JSON.stringify([stemEnd, type, features]);
+  const forms = declensionCache.get(cacheKey) ?? declineStem(stemEnd, type, features);
+  declensionCache.set(cacheKey, forms);
+  return forms;
+}
+
+/**
+ * Splits `stem` at the last vowel before its hyphen: παιδευ-ο into παιδ and ευ-ο. The accent of a
+ * participle never falls on `prefix`, so every form starts with it.
+ */
+function splitAtLastSyllable(stem: string): { prefix: string; stemEnd: string } {
+  const decomposedStem = stem.normalize('NFD');
+  const [beforeHyphen = ''] = decomposedStem.split('-');
+  const index = findNuclei(beforeHyphen).at(-1)?.startIndex ?? 0;
+  return {
+    prefix: removeLengthMarks(decomposedStem.slice(0, index)),
+    stemEnd: decomposedStem.slice(index).normalize('NFC'),
+  };
+}
+
 /**
  * Returns the 30 forms of a participle, each with `features` added. `stem` is the unaccented text
  * before the suffix that names `type`: λῡσ for λύσας, λῡ-ο for λυόμενος. For ὤν and εἵς it is the
@@ -40,9 +78,11 @@ export function declineParticiple(
   type: ParticipleType,
   features: Features,
 ): InflectedForm[] {
-  const tables =
-    type === 'μενος' || type === 'μένος'
-      ? attachGenderEndings(attachSuffix(stem, type.replace('ος', '')), ADJECTIVE_ENDINGS.ἀγαθός)
-      : declineMixed(stem, PARTICIPLE_SUFFIXES[type]);
-  return listGenderForms(tables, features);
+  const { prefix, stemEnd } = splitAtLastSyllable(stem);
+  return getCachedDeclension(stemEnd, type, features).map((form) => ({
+    features: form.features,
+    text: prefix + form.text,
+    alternatives: form.alternatives.map((alternative) => prefix + alternative),
+    endingIndex: form.endingIndex === null ? null : prefix.length + form.endingIndex,
+  }));
 }

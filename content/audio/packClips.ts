@@ -3,7 +3,7 @@ export interface AudioClip {
   mp3: Uint8Array;
 }
 
-export interface AudioPack {
+interface AudioPack {
   bytes: Buffer;
   /** `<byteOffset>-<byteCount>` of each lemma's clip in `bytes`. */
   audioKeysByLemmaId: Map<string, string>;

@@ -21,7 +21,7 @@ export async function createSynthesizer(language: Language): Promise<(ipa: strin
   return (ipa) => {
     const samples: number[] = [];
     espeak.synthesize(convertToEspeakPhonemes(ipa, language), (chunk) => {
-      chunk.forEach((sample) => samples.push(sample / MAX_SAMPLE_AMPLITUDE));
+      for (const sample of chunk) samples.push(sample / MAX_SAMPLE_AMPLITUDE);
       return false;
     });
     const audibleLength = samples.findLastIndex((sample) => sample !== 0) + 1;
@@ -30,7 +30,7 @@ export async function createSynthesizer(language: Language): Promise<(ipa: strin
     encoder.configure({ sampleRate: espeak.get_samplerate(), channels: 1, bitrate: BITRATE_KBPS });
     // The encoder reuses its output buffer, so the frames are copied before it is finalized.
     const frames = Buffer.from(
-      encoder.encode([Float32Array.from(samples.slice(0, audibleLength))]),
+      encoder.encode([new Float32Array(samples).subarray(0, audibleLength)]),
     );
     return Buffer.concat([frames, encoder.finalize()]);
   };

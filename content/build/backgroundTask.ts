@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { getPriority, setPriority, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 
@@ -23,6 +23,10 @@ interface CacheEntry<Result> {
   inputHash: string;
   result: Result;
 }
+
+/** The main process has the most work, so a child must not take a core from it. */
+const CHILD_NICENESS_INCREMENT = 5;
+const MAX_NICENESS = 19;
 
 /** The data is exchanged in files, because IPC would stall while this process is computing. */
 async function runInChildProcess<Result>(fileName: string, input: unknown): Promise<Result> {
@@ -61,6 +65,7 @@ export function serveBackgroundTask<Input>(
   computeResult: (input: Input) => Promise<unknown>,
 ): void {
   runCommand(async () => {
+    setPriority(Math.min(getPriority() + CHILD_NICENESS_INCREMENT, MAX_NICENESS));
     const [inputPath = '', resultPath = ''] = process.argv.slice(2);
     const input = JSON.parse(readFileSync(inputPath, 'utf8')) as Input;
     writeFileSync(resultPath, serialize(await computeResult(input)));

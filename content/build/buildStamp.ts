@@ -11,7 +11,7 @@ import { AUDIO_PACK_PATH, CACHE_DIRECTORY, DATABASE_PATH, MANIFEST_PATH } from '
 export type BuildMode = 'development' | 'release';
 
 /** The record of the last completed build. */
-export interface BuildStamp {
+interface BuildStamp {
   inputHash: string;
   outputModificationTimes: (number | null)[];
   hasDictionaries: boolean;

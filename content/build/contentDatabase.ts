@@ -67,8 +67,9 @@ export function writeDefinitionsAndAudioKeys(
     `UPDATE lemma_details SET audio_key = ? WHERE ${LEMMA_ID_CONDITION}`,
   );
   database.run('BEGIN');
-  for (const [id, definitions] of definitionsById)
+  for (const [id, definitions] of definitionsById) {
     updateDefinitions.run([JSON.stringify(definitions), id]);
+  }
   for (const [id, audioKey] of audioKeysById) updateAudioKey.run([audioKey, id]);
   database.run('COMMIT');
 }

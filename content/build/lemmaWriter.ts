@@ -5,6 +5,7 @@ import type { Etymology } from '@/lib/lexicon/etymology';
 import { createGlossDefinitions } from '../dictionaries/loadDefinitions';
 import { deriveGlossInflections, isFeatureless } from '../glosses/deriveGlossInflections';
 import { transcribeToIpa } from '../ipa/transcribe';
+import { GREEK_TEXT_PATTERN } from '../lexicon/readTable';
 import { isSpelledLikeHeadword } from '../studyOrder/orderStudyForms';
 import type { StudyForm } from '../types';
 import type { RankedLemma } from './rankedLemmas';
@@ -12,9 +13,6 @@ import { SearchIndexWriter } from './searchIndexWriter';
 import { SlotWriter } from './slotWriter';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
-
-/** Precomposed Greek letters only, which excludes Latin look-alikes and stray combining marks. */
-const FORM_TEXT_PATTERN = /^\p{Script=Greek}[\p{Script=Greek} ,’]*$/u;
 
 function convertToBasisPoints(share: number): number {
   return Math.round(share * BASIS_POINTS_PER_UNIT);
@@ -26,15 +24,17 @@ function countsAsCitation(form: StudyForm, headword: string): boolean {
   );
 }
 
+function validateSpelling(lemmaId: string, spelling: string): void {
+  if (!GREEK_TEXT_PATTERN.test(spelling)) {
+    throw new Error(`"${lemmaId}" has the form "${spelling}": expected Greek letters in NFC`);
+  }
+}
+
 function validateForms(lemmaId: string, forms: StudyForm[]): void {
   if (forms.length === 0) throw new Error(`"${lemmaId}" has no forms`);
   for (const { text, alternatives } of forms) {
-    const invalidText = [text, ...alternatives].find(
-      (spelling) => !FORM_TEXT_PATTERN.test(spelling),
-    );
-    if (invalidText !== undefined) {
-      throw new Error(`"${lemmaId}" has the form "${invalidText}": expected Greek letters in NFC`);
-    }
+    validateSpelling(lemmaId, text);
+    for (const alternative of alternatives) validateSpelling(lemmaId, alternative);
   }
 }
 

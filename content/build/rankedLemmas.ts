@@ -11,8 +11,9 @@ export function rankLemmas(lexicons: LexiconEntry[][]): RankedLemma[] {
   const locationsById = new Map<string, string>();
   for (const { id, location } of lexicons.flat()) {
     const firstLocation = locationsById.get(id);
-    if (firstLocation)
+    if (firstLocation) {
       throw new Error(`${location}: duplicate id "${id}", also at ${firstLocation}`);
+    }
     locationsById.set(id, location);
   }
   return lexicons

@@ -14,7 +14,7 @@ import { listTransliterations } from './transliterate';
 /** These words find a lemma only if they are a whole sense of its gloss. */
 const GLOSS_STOP_WORDS = ['a', 'an', 'be', 'of', "one's", 'oneself', 'the', 'to'];
 
-interface SplitKey {
+interface SplitWord {
   stem: string;
   ending: string;
 }
@@ -34,25 +34,38 @@ function listTerms({ headword, alternativeHeadwords, gloss }: LexiconEntry): Set
   return new Set(terms.map(createSearchKey));
 }
 
-function splitKeyAt(key: string, index: number): SplitKey {
+function splitWordAt(word: string, index: number): SplitWord {
   // A query is never split before its first letter, so a stem must not be empty.
   return index > 0
-    ? { stem: key.slice(0, index), ending: key.slice(index) }
-    : { stem: key, ending: '' };
+    ? { stem: word.slice(0, index), ending: word.slice(index) }
+    : { stem: word, ending: '' };
+}
+
+const searchKeyCache = new Map<string, string>();
+
+/** Stems and endings recur in many forms, and Unicode normalization is slow. */
+function getCachedSearchKey(text: string): string {
+  let key = searchKeyCache.get(text);
+  if (key === undefined) {
+    key = createSearchKey(text);
+    searchKeyCache.set(text, key);
+  }
+  return key;
 }
 
 /** Any split gives the same search results. Splitting at the ending makes the index smallest. */
 function splitFormKeys(
   { text, alternatives, endingIndex }: InflectedForm,
   language: Language,
-): SplitKey[] {
+): SplitWord[] {
   const mainWord = getMainWord(text, language);
   const stemLength = (endingIndex ?? 0) - text.lastIndexOf(mainWord);
-  const primary = splitKeyAt(createSearchKey(mainWord), stemLength);
+  const { stem, ending } = splitWordAt(mainWord, stemLength);
+  const primary = { stem: getCachedSearchKey(stem), ending: getCachedSearchKey(ending) };
   const alternativeKeys = alternatives.map((alternative) => {
     const key = createSearchKey(getMainWord(alternative, language));
     const hasPrimaryStem = key.startsWith(primary.stem);
-    return splitKeyAt(
+    return splitWordAt(
       key,
       hasPrimaryStem ? primary.stem.length : key.length - primary.ending.length,
     );
@@ -83,18 +96,19 @@ export class SearchIndexWriter {
   writeLemma({ lemmaKey, entry }: RankedLemma, forms: SlottedForm[]): void {
     for (const term of listTerms(entry)) this.insertTerm.run([entry.language, term, lemmaKey]);
 
-    const endingsByStem = new Map<string, [ending: string, slotKey: number][]>();
+    const endingsByStem = new Map<string, { ending: string; slotKey: number }[]>();
     for (const { form, slotKey } of forms) {
       for (const { stem, ending } of splitFormKeys(form, entry.language)) {
         const endings = endingsByStem.get(stem) ?? [];
-        endings.push([ending, slotKey]);
+        endings.push({ ending, slotKey });
         endingsByStem.set(stem, endings);
       }
     }
 
     for (const [stem, endings] of endingsByStem) {
-      const endingSetKey = this.endingSets.getOrCreateKey(endings.join(), (key) => {
-        for (const [ending, slotKey] of endings) this.insertEnding.run([key, ending, slotKey]);
+      const signature = endings.map(({ ending, slotKey }) => ending + slotKey).join();
+      const endingSetKey = this.endingSets.getOrCreateKey(signature, (key) => {
+        for (const { ending, slotKey } of endings) this.insertEnding.run([key, ending, slotKey]);
       });
       this.insertStem.run([entry.language, stem, lemmaKey, endingSetKey]);
     }

@@ -47,7 +47,8 @@ export class SlotWriter {
   private getOrCreateSlotKey(entry: LexiconEntry, deck: Deck, cell: Features): number {
     const features = deck === 'noun' ? { ...cell, gender: entry.gender ?? undefined } : cell;
     const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
-    return this.slots.getOrCreateKey(`${entry.language} ${deck} ${featureValues.join()}`, (key) =>
+    const signature = `${entry.language} ${deck} ${featureValues.join()}`;
+    return this.slots.getOrCreateKey(signature, (key) =>
       this.insertSlot.run([
         key,
         entry.language,
@@ -57,6 +58,13 @@ export class SlotWriter {
         ...featureValues,
       ]),
     );
+  }
+
+  private getOrCreateSlotSetKey(formScope: string, forms: SlottedForm[]): number {
+    const slotKeys = forms.map(({ slotKey }) => slotKey);
+    return this.slotSets.getOrCreateKey(`${formScope} ${slotKeys.join()}`, (key) => {
+      for (const slotKey of slotKeys) this.insertSetMember.run([formScope, slotKey, key]);
+    });
   }
 
   /** Returns the forms in `slotKey` order, and inserts each slot that no earlier lemma had. */
@@ -78,24 +86,16 @@ export class SlotWriter {
     const formsByScope = { all: forms, common: forms.filter(({ form }) => form.isCommon) };
     for (const [formScope, scopeForms] of Object.entries(formsByScope)) {
       for (const deck of DECKS) {
-        const slotKeys = scopeForms
-          .filter((form) => form.deck === deck)
-          .map((form) => form.slotKey);
-        if (slotKeys.length === 0) continue;
-        const slotSetKey = this.slotSets.getOrCreateKey(
-          `${formScope} ${slotKeys.join()}`,
-          (key) => {
-            for (const slotKey of slotKeys) this.insertSetMember.run([formScope, slotKey, key]);
-          },
-        );
+        const deckForms = scopeForms.filter((form) => form.deck === deck);
+        if (deckForms.length === 0) continue;
         this.insertDeckLemma.run([
           entry.language,
           deck,
           formScope,
           frequencyRank,
           lemmaKey,
-          slotSetKey,
-          slotKeys.length,
+          this.getOrCreateSlotSetKey(formScope, deckForms),
+          deckForms.length,
         ]);
       }
     }

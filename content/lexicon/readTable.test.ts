@@ -35,6 +35,22 @@ describe('readTable', () => {
     ]);
   });
 
+  it('reads a byte order mark and CRLF line endings', () => {
+    const filePath = writeLines('nouns.tsv', [
+      `\uFEFF${HEADER}\r`,
+      'grc-logos\tλόγος\t1\tword\r',
+      '',
+    ]);
+
+    expect(readTable(filePath, ROW_SCHEMA)).toMatchObject([{ id: 'grc-logos', gloss: 'word' }]);
+  });
+
+  it('counts an empty line in the line numbers', () => {
+    const filePath = writeLines('nouns.tsv', [HEADER, '', 'grc-logos\tλόγος\t1\tword']);
+
+    expect(readTable(filePath, ROW_SCHEMA)[0].location).toMatch(/nouns\.tsv:3$/);
+  });
+
   it.each([
     ['grc-logos\tλόγος\tmany\tword', 'nouns.tsv:2: invalid frequency "many"'],
     ['grc-logos\tλόγoς\t1\tword', 'nouns.tsv:2: invalid headword "λόγoς"'],

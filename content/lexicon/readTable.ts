@@ -1,16 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { relative } from 'node:path';
 
-import { parse, type Info } from 'csv-parse/sync';
 import { isNode, LineCounter, parseDocument } from 'yaml';
 import { z } from 'zod';
+
+/** Precomposed Greek letters only, which excludes Latin look-alikes and stray combining marks. */
+export const GREEK_TEXT_PATTERN = /^\p{Script=Greek}[\p{Script=Greek} ,’]*$/u;
 
 /** The columns that every lexicon table has. Verb tables add `otherGlosses: z.string()`. */
 export const COMMON_COLUMNS = {
   id: z.string().regex(/^(grc|el)(-[a-z0-9]+)+$/, 'expected an id such as "grc-luo" or "el-na-2"'),
   headword: z
     .string()
-    .regex(/^\p{Script=Greek}[\p{Script=Greek} ,’]*$/u, 'expected Greek letters')
+    .regex(GREEK_TEXT_PATTERN, 'expected Greek letters')
     .refine((headword) => headword === headword.normalize('NFC'), 'expected Unicode NFC'),
   frequency: z
     .string()
@@ -24,13 +26,21 @@ export const COMMON_COLUMNS = {
 /** A validated row with its `filePath:lineNumber`. */
 export type LocatedRow<Row> = Row & { location: string };
 
-interface ParsedLine {
+interface TableLine {
   record: string[];
-  info: Info;
+  location: string;
 }
 
-function formatLocation(filePath: string, lineNumber: number): string {
-  return `${relative(process.cwd(), filePath)}:${lineNumber}`;
+/** Returns the non-empty lines. The tables have no quoting, so every tab separates two cells. */
+function readTableLines(filePath: string): TableLine[] {
+  const relativePath = relative(process.cwd(), filePath);
+  // TextDecoder removes the byte order mark that a spreadsheet may write.
+  return new TextDecoder()
+    .decode(readFileSync(filePath))
+    .split(/\r?\n/)
+    .flatMap((line, index) =>
+      line === '' ? [] : { record: line.split('\t'), location: `${relativePath}:${index + 1}` },
+    );
 }
 
 /** Reads a TSV file with a header row. Throws an error with the file, line and value of a bad cell. */
@@ -38,19 +48,10 @@ export function readTable<Row extends object>(
   filePath: string,
   rowSchema: z.ZodType<Row>,
 ): LocatedRow<Row>[] {
-  // The typings of csv-parse do not model the result of the `info` option.
-  const [header, ...lines] = parse(readFileSync(filePath), {
-    delimiter: '\t',
-    quote: false,
-    bom: true,
-    info: true,
-    relaxColumnCount: true,
-    skipEmptyLines: true,
-  }) as unknown as ParsedLine[];
+  const [header, ...lines] = readTableLines(filePath);
   const columnNames = header?.record ?? [];
 
-  return lines.map(({ record, info }) => {
-    const location = formatLocation(filePath, info.lines);
+  return lines.map(({ record, location }) => {
     if (record.length > columnNames.length) {
       throw new Error(`${location}: expected ${columnNames.length} cells, found ${record.length}`);
     }
@@ -65,7 +66,7 @@ export function readTable<Row extends object>(
       );
       throw new Error(`${location}: ${problems.join('; ')}`);
     }
-    return { ...result.data, location };
+    return Object.assign(result.data, { location });
   });
 }
 
@@ -74,7 +75,7 @@ export function readYaml<Value>(filePath: string, schema: z.ZodType<Value>): Val
   const lineCounter = new LineCounter();
   const document = parseDocument(readFileSync(filePath, 'utf8'), { lineCounter });
   const locateOffset = (offset: number): string =>
-    formatLocation(filePath, lineCounter.linePos(offset).line);
+    `${relative(process.cwd(), filePath)}:${lineCounter.linePos(offset).line}`;
 
   const [syntaxError] = document.errors;
   if (syntaxError) {

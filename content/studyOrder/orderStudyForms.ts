@@ -2,7 +2,7 @@ import { FEATURE_NAMES, type Features } from '@/lib/grammar/features';
 
 import type { InflectedForm, StudyForm } from '../types';
 
-export interface StudyOrderOptions {
+interface StudyOrderOptions {
   headword: string;
   /** The relative frequency of a form within its lemma, on any non-negative scale. */
   getWeight: (form: InflectedForm) => number;
@@ -19,12 +19,18 @@ function hasFeatures(form: InflectedForm, features: Features): boolean {
 }
 
 /** A preceding particle does not count, since the learner does not type it: θα γράφω. */
+function matchesHeadword(spelling: string, headword: string): boolean {
+  if (!spelling.endsWith(headword)) return false;
+  return spelling === headword || spelling.endsWith(` ${headword}`);
+}
+
 export function isSpelledLikeHeadword(
   { text, alternatives }: InflectedForm,
   headword: string,
 ): boolean {
-  return [text, ...alternatives].some(
-    (spelling) => spelling === headword || spelling.endsWith(` ${headword}`),
+  return (
+    matchesHeadword(text, headword) ||
+    alternatives.some((alternative) => matchesHeadword(alternative, headword))
   );
 }
 

@@ -9,7 +9,7 @@ export const RETIREMENTS_SCHEMA = z.strictObject({
   slotCodes: REASONS_BY_IDENTIFIER,
 });
 
-export type Retirements = z.infer<typeof RETIREMENTS_SCHEMA>;
+type Retirements = z.infer<typeof RETIREMENTS_SCHEMA>;
 
 /** Returns one message for each way in which `current` would harm an app that has `released`. */
 export function findReleaseViolations(

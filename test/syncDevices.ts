@@ -2,9 +2,11 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import { FakeICloudAccount } from '@/dev/fakes/fakeICloudAccount';
 import { createFakeSyncServices, FakeICloudClient } from '@/dev/fakes/fakeICloudClient';
+import { saveSuspension } from '@/lib/cards/suspensions';
+import { Grade } from '@/lib/scheduling/card';
 import { runSync } from '@/lib/sync/runSync';
 
-import { createTestDevice, NOON } from './testDevice';
+import { createTestDevice, gradeForm, NOON } from './testDevice';
 
 export const FORM_ID = 'grc-logos:gen.sg';
 export const OTHER_FORM_ID = 'grc-logos:acc.sg';
@@ -43,6 +45,18 @@ export async function createSyncedPair() {
   const deviceB = await createSyncDevice(account);
   await syncDevices(deviceA, deviceB);
   return { account, deviceA, deviceB };
+}
+
+/** Returns two devices that share one review of `FORM_ID`, graded on `deviceA` at noon. */
+export async function createPairWithReview(grade = Grade.Easy) {
+  const pair = await createSyncedPair();
+  const review = await gradeForm(pair.deviceA, FORM_ID, grade);
+  await syncDevices(pair.deviceA, pair.deviceB);
+  return { ...pair, review };
+}
+
+export function suspendLemma({ database }, now = NOON) {
+  return saveSuspension(database, { lemmaId: LEMMA_ID, isSuspended: true }, now);
 }
 
 /** Runs one sync on each device, in order, at noon. */

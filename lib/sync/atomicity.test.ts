@@ -1,5 +1,4 @@
 import { undoReview } from '@/lib/cards/reviews';
-import { saveSuspension } from '@/lib/cards/suspensions';
 import { prepareContent, restorePreviousContent } from '@/lib/contentInstall/prepareContent';
 import { saveDeckFilter } from '@/lib/decks/deckFilterTable';
 import { Grade } from '@/lib/scheduling/card';
@@ -10,8 +9,8 @@ import {
   dumpTables,
   FORM_ID,
   getTimeAfterNoon,
-  LEMMA_ID,
   OTHER_FORM_ID,
+  suspendLemma,
   syncDevices,
   USER_TABLES,
 } from '@/test/syncDevices';
@@ -25,10 +24,9 @@ const PULL_OPTIONS = { shouldRecreateDeletedData: false };
 
 /** Each entry prepares `deviceA`, and returns the operation under test. */
 const OPERATIONS = {
-  'a grade':
-    async ({ deviceA }) =>
-    () =>
-      gradeForm(deviceA, FORM_ID, Grade.Good),
+  async 'a grade'({ deviceA }) {
+    return () => gradeForm(deviceA, FORM_ID, Grade.Good);
+  },
 
   async 'an undo'({ deviceA }) {
     const review = await gradeForm(deviceA, FORM_ID, Grade.Good);
@@ -39,7 +37,7 @@ const OPERATIONS = {
     await resetProgress(deviceB.database, 'allDevices', getTimeAfterNoon(5));
     await gradeForm(deviceB, FORM_ID, Grade.Good);
     await undoReview(deviceB.database, await gradeForm(deviceB, OTHER_FORM_ID, Grade.Good), NOON);
-    await saveSuspension(deviceB.database, { lemmaId: LEMMA_ID, isSuspended: true }, NOON);
+    await suspendLemma(deviceB);
     await saveSetting(deviceB.database, 'newPerDay', 5, NOON);
     await saveDeckFilter(deviceB.database, createFilter('modern', 'verb', { maxRank: 500 }), NOON);
     await syncDevices(deviceB);
@@ -53,15 +51,13 @@ const OPERATIONS = {
     return () => verifyCards(deviceA.database, NOON);
   },
 
-  'a reset of all devices':
-    async ({ deviceA }) =>
-    () =>
-      resetProgress(deviceA.database, 'allDevices', NOON),
+  async 'a reset of all devices'({ deviceA }) {
+    return () => resetProgress(deviceA.database, 'allDevices', NOON);
+  },
 
-  'a reset of one device':
-    async ({ deviceA }) =>
-    () =>
-      resetProgress(deviceA.database, 'thisDevice', NOON),
+  async 'a reset of one device'({ deviceA }) {
+    return () => resetProgress(deviceA.database, 'thisDevice', NOON);
+  },
 
   async 'a content rebuild'({ deviceA }) {
     const services = { ...deviceA.services, bundledContent: loadSampleContent(2) };

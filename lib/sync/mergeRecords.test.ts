@@ -1,5 +1,5 @@
 import { readCard } from '@/lib/cards/cardTable';
-import { readSuspension, saveSuspension } from '@/lib/cards/suspensions';
+import { readSuspension } from '@/lib/cards/suspensions';
 import { prepareContent } from '@/lib/contentInstall/prepareContent';
 import { readDeckFilter, saveDeckFilter } from '@/lib/decks/deckFilterTable';
 import { Grade } from '@/lib/scheduling/card';
@@ -13,6 +13,7 @@ import {
   getTimeAfterNoon,
   LEMMA_ID,
   readLogIds,
+  suspendLemma,
   syncDevices,
 } from '@/test/syncDevices';
 import { createFilter, gradeForm, NOON } from '@/test/testDevice';
@@ -21,11 +22,7 @@ describe('merging', () => {
   it('keeps both an offline grade and a later suspension of its lemma', async () => {
     const { deviceA, deviceB } = await createSyncedPair();
     await gradeForm(deviceA, FORM_ID, Grade.Good);
-    await saveSuspension(
-      deviceB.database,
-      { lemmaId: LEMMA_ID, isSuspended: true },
-      getTimeAfterNoon(5),
-    );
+    await suspendLemma(deviceB, getTimeAfterNoon(5));
 
     await syncDevices(deviceB, deviceA, deviceB);
 

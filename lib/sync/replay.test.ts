@@ -2,6 +2,7 @@ import { readCard } from '@/lib/cards/cardTable';
 import { undoReview } from '@/lib/cards/reviews';
 import { Grade } from '@/lib/scheduling/card';
 import {
+  createPairWithReview,
   createSyncDevice,
   createSyncedPair,
   dumpTables,
@@ -49,9 +50,7 @@ describe('a card that was graded on two devices', () => {
   });
 
   it('is replayed when its reps equal the number of logs but it reflects other logs', async () => {
-    const { deviceA, deviceB } = await createSyncedPair();
-    const review = await gradeForm(deviceA, FORM_ID, Grade.Again);
-    await syncDevices(deviceA, deviceB);
+    const { deviceA, deviceB, review } = await createPairWithReview(Grade.Again);
     await undoReview(deviceA.database, review, getTimeAfterNoon(1));
     await gradeForm(deviceA, FORM_ID, Grade.Easy, getTimeAfterNoon(2));
     await gradeForm(deviceB, FORM_ID, Grade.Again, getTimeAfterNoon(3));
@@ -121,9 +120,7 @@ describe('undoing a pushed grade', () => {
   });
 
   it('keeps a concurrent grade of another device', async () => {
-    const { deviceA, deviceB } = await createSyncedPair();
-    const review = await gradeForm(deviceA, FORM_ID, Grade.Easy);
-    await syncDevices(deviceA, deviceB);
+    const { deviceA, deviceB, review } = await createPairWithReview(Grade.Easy);
     await gradeForm(deviceB, FORM_ID, Grade.Again, getTimeAfterNoon(1));
 
     await undoReview(deviceA.database, review, getTimeAfterNoon(2));

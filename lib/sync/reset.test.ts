@@ -1,19 +1,19 @@
 import { FakeICloudAccount } from '@/dev/fakes/fakeICloudAccount';
 import { readCard } from '@/lib/cards/cardTable';
 import { undoReview } from '@/lib/cards/reviews';
-import { saveSuspension } from '@/lib/cards/suspensions';
 import { Grade } from '@/lib/scheduling/card';
 import { readSettings, saveSetting } from '@/lib/settings/settingsTable';
 import {
+  createPairWithReview,
   createSyncDevice,
   createSyncedPair,
   dumpTables,
   FORM_ID,
   getTimeAfterNoon,
-  LEMMA_ID,
   OTHER_FORM_ID,
   readLogIds,
   runDuringRequest,
+  suspendLemma,
   syncDevices,
 } from '@/test/syncDevices';
 import { gradeForm, NOON } from '@/test/testDevice';
@@ -26,19 +26,11 @@ function resetDevice({ database }, scope = 'allDevices') {
   return resetProgress(database, scope, getTimeAfterNoon(10));
 }
 
-/** Returns two devices that share one review, graded on `deviceA` at noon. */
-async function createPairWithReview() {
-  const pair = await createSyncedPair();
-  const { logId } = await gradeForm(pair.deviceA, FORM_ID, Grade.Easy);
-  await syncDevices(pair.deviceA, pair.deviceB);
-  return { ...pair, logId };
-}
-
 describe('a reset while sync is on', () => {
   it('empties a device that was offline with older progress in both languages', async () => {
     const { deviceA, deviceB } = await createPairWithReview();
     await gradeForm(deviceB, 'el-kai:base', Grade.Good);
-    await saveSuspension(deviceB.database, { lemmaId: LEMMA_ID, isSuspended: true }, NOON);
+    await suspendLemma(deviceB);
 
     await resetDevice(deviceA);
     await syncDevices(deviceB, deviceA, deviceB);
@@ -114,7 +106,7 @@ describe('a reset while sync is on', () => {
 
 describe('a reset of one device', () => {
   it('is never pushed, and the progress returns when sync is on again', async () => {
-    const { deviceA, deviceB, logId } = await createPairWithReview();
+    const { deviceA, deviceB, review } = await createPairWithReview();
     deviceA.iCloud.mode = 'off';
     await syncDevices(deviceA);
     await resetDevice(deviceA);
@@ -122,17 +114,17 @@ describe('a reset of one device', () => {
     deviceA.iCloud.mode = 'on';
     await syncDevices(deviceA, deviceB);
 
-    expect(await readLogIds(deviceA)).toEqual([logId]);
-    expect(await readLogIds(deviceB)).toEqual([logId]);
+    expect(await readLogIds(deviceA)).toEqual([review.logId]);
+    expect(await readLogIds(deviceB)).toEqual([review.logId]);
   });
 
   it('restarts a pull that was in flight', async () => {
-    const { deviceB, logId } = await createPairWithReview();
+    const { deviceB, review } = await createPairWithReview();
     runDuringRequest(deviceB, 'fetchZoneChanges', () => resetDevice(deviceB, 'thisDevice'));
 
     await syncDevices(deviceB);
 
-    expect(await readLogIds(deviceB)).toEqual([logId]);
+    expect(await readLogIds(deviceB)).toEqual([review.logId]);
   });
 });
 

@@ -84,7 +84,7 @@ describe('a pull', () => {
     expect(await readLogIds(deviceB)).toEqual([logId]);
   });
 
-  it('of everything does not push the records that iCloud already has', async () => {
+  it('that starts again is not followed by a push of the records that iCloud has', async () => {
     const { account, deviceA } = await createSyncedPair();
     await gradeForm(deviceA, FORM_ID, Grade.Good);
     await syncDevices(deviceA);

@@ -7,8 +7,8 @@ function createField(text, start = text.length, end = start) {
 }
 
 function toggleMarks(text, marks) {
-  return marks.map((mark) => ({ kind: 'mark', mark })).reduce(applyKeystroke, createField(text))
-    .text;
+  const keystrokes = marks.map((mark) => ({ kind: 'mark', mark }));
+  return keystrokes.reduce(applyKeystroke, createField(text)).text;
 }
 
 describe('a diacritic key', () => {

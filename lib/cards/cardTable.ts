@@ -47,8 +47,10 @@ export async function writeCard(
   logChecksum = EMPTY_LOG_CHECKSUM,
 ): Promise<void> {
   const { language, lemmaId, slotCode } = parseFormId(card.formId);
+  // REPLACE would delete the row without running the trigger that maintains card_totals.
+  await transaction.runStatement('DELETE FROM cards WHERE form_id = ?', [card.formId]);
   await transaction.runStatement(
-    `REPLACE INTO cards (
+    `INSERT INTO cards (
        form_id, state, due, stability, difficulty, reps, lapses, learning_steps, last_review,
        updated_at, log_checksum, language, lemma_id, slot_code
      ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,

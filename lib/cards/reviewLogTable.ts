@@ -82,8 +82,3 @@ export async function isSurvivingLog(reader: SqlReader, logId: string): Promise<
   const rows = await reader.queryRows('SELECT 1 FROM review_logs WHERE id = ?', [logId]);
   return rows.length > 0;
 }
-
-export async function hasReviewLogs(reader: SqlReader): Promise<boolean> {
-  const rows = await reader.queryRows('SELECT 1 FROM review_logs LIMIT 1');
-  return rows.length > 0;
-}

@@ -34,7 +34,52 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX cards_by_due
     ON cards (language, due, frequency_rank, state, deck, slot_key, lemma_key);
-  CREATE INDEX cards_by_lemma ON cards (lemma_key, slot_key, state, is_common, share_basis_points);
+  CREATE INDEX cards_by_lemma ON cards (lemma_key, slot_key, state, is_common);
+
+  -- Running totals of the started, unarchived cards, so that the queue and Progress read one row
+  -- per lemma and deck instead of every card. A card is inserted archived and linked by an UPDATE.
+  CREATE TABLE card_totals (
+    language TEXT NOT NULL,
+    lemma_key INTEGER NOT NULL,
+    deck TEXT NOT NULL,
+    started_count INTEGER NOT NULL,
+    started_common_count INTEGER NOT NULL,
+    learned_count INTEGER NOT NULL,
+    learned_basis_points INTEGER NOT NULL,
+    PRIMARY KEY (language, lemma_key, deck)
+  ) WITHOUT ROWID;
+
+  CREATE TRIGGER subtract_deleted_card BEFORE DELETE ON cards
+  WHEN old.lemma_key IS NOT NULL AND old.state != 'new' BEGIN
+    UPDATE card_totals SET
+      started_count = started_count - 1,
+      started_common_count = started_common_count - old.is_common,
+      learned_count = learned_count - (old.state != 'learning'),
+      learned_basis_points = learned_basis_points - (old.state != 'learning') * old.share_basis_points
+    WHERE (language, lemma_key, deck) = (old.language, old.lemma_key, old.deck);
+  END;
+
+  CREATE TRIGGER subtract_updated_card BEFORE UPDATE ON cards
+  WHEN old.lemma_key IS NOT NULL AND old.state != 'new' BEGIN
+    UPDATE card_totals SET
+      started_count = started_count - 1,
+      started_common_count = started_common_count - old.is_common,
+      learned_count = learned_count - (old.state != 'learning'),
+      learned_basis_points = learned_basis_points - (old.state != 'learning') * old.share_basis_points
+    WHERE (language, lemma_key, deck) = (old.language, old.lemma_key, old.deck);
+  END;
+
+  CREATE TRIGGER add_updated_card AFTER UPDATE ON cards
+  WHEN new.lemma_key IS NOT NULL AND new.state != 'new' BEGIN
+    INSERT INTO card_totals VALUES (
+      new.language, new.lemma_key, new.deck, 1, new.is_common,
+      new.state != 'learning', (new.state != 'learning') * new.share_basis_points
+    ) ON CONFLICT DO UPDATE SET
+      started_count = started_count + 1,
+      started_common_count = started_common_count + excluded.started_common_count,
+      learned_count = learned_count + excluded.learned_count,
+      learned_basis_points = learned_basis_points + excluded.learned_basis_points;
+  END;
 
   CREATE TABLE review_logs (
     id TEXT PRIMARY KEY,

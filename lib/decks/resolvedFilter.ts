@@ -5,13 +5,10 @@ import type { SqlReader, SqlValue } from '@/services/database';
 import { FILTER_FEATURES, type DeckFilter } from './deckFilter';
 
 export interface ResolvedFilter extends DeckFilter {
+  hasChips: boolean;
   /** The slots of the deck that the chips select. */
   slotKeys: number[];
 }
-
-const MATCHES_CHIPS = FILTER_FEATURES.map(
-  (name) => `($${name} = '[]' OR "${name}" IN (SELECT value FROM json_each($${name})))`,
-).join(' AND ');
 
 export async function resolveFilter(
   reader: SqlReader,
@@ -21,17 +18,25 @@ export async function resolveFilter(
     ...filter.selectedValues,
     voice: expandVoices(filter.selectedValues.voice),
   };
-  const chipParameters = FILTER_FEATURES.map((name) => [
+  const restrictedFeatures = FILTER_FEATURES.filter((name) => selectedValues[name].length > 0);
+  const chipConditions = restrictedFeatures.map(
+    (name) => `AND "${name}" IN (SELECT value FROM json_each($${name}))`,
+  );
+  const chipParameters = restrictedFeatures.map((name) => [
     `$${name}`,
     JSON.stringify(selectedValues[name]),
   ]);
   const { slot_keys } = await queryAggregate<{ slot_keys: string }>(
     reader,
     `SELECT json_group_array(slot_key) AS slot_keys FROM slots
-     WHERE language = $language AND deck = $deck AND ${MATCHES_CHIPS}`,
+     WHERE language = $language AND deck = $deck ${chipConditions.join(' ')}`,
     { $language: filter.language, $deck: filter.deck, ...Object.fromEntries(chipParameters) },
   );
-  return { ...filter, slotKeys: JSON.parse(slot_keys) as number[] };
+  return {
+    ...filter,
+    hasChips: restrictedFeatures.length > 0,
+    slotKeys: JSON.parse(slot_keys) as number[],
+  };
 }
 
 /** A mediopassive form is both middle and passive. */
@@ -63,9 +68,8 @@ export function createMatchingLemmasQuery(filter: ResolvedFilter): {
   sql: string;
   parameters: Record<string, SqlValue>;
 } {
-  const hasChips = FILTER_FEATURES.some((name) => filter.selectedValues[name].length > 0);
   return {
-    sql: hasChips ? LEMMAS_OF_SLOTS : LEMMAS_OF_DECK,
+    sql: filter.hasChips ? LEMMAS_OF_SLOTS : LEMMAS_OF_DECK,
     parameters: {
       $language: filter.language,
       $deck: filter.deck,

@@ -83,6 +83,15 @@ async function readUnstartedLemmas(
     .slice(0, limit);
 }
 
+const STARTED_COUNT_OF_DECK = `
+  SELECT iif($formScope = 'all', started_count, started_common_count) FROM card_totals
+  WHERE language = $language AND lemma_key = matching_lemmas.lemma_key AND deck = $deck`;
+
+const STARTED_COUNT_OF_SLOTS = `
+  SELECT count(*) FROM cards
+  WHERE lemma_key = matching_lemmas.lemma_key AND ${HAS_LISTED_SLOT}
+    AND state != 'new' AND (is_common OR $formScope = 'all')`;
+
 /** Subtracts each lemma's matching started cards from its matching forms. */
 function readUnstartedDeckLemmas(
   reader: SqlReader,
@@ -90,12 +99,9 @@ function readUnstartedDeckLemmas(
   limit: number,
 ): Promise<UnstartedLemma[]> {
   const matchingLemmas = createMatchingLemmasQuery(filter);
+  const startedCount = filter.hasChips ? STARTED_COUNT_OF_SLOTS : STARTED_COUNT_OF_DECK;
   return reader.queryRows<UnstartedLemma>(
-    `SELECT lemma_key AS lemmaKey, form_count - (
-       SELECT count(*) FROM cards
-       WHERE cards.lemma_key = matching_lemmas.lemma_key AND ${HAS_LISTED_SLOT}
-         AND state != 'new' AND (is_common OR $formScope = 'all')
-     ) AS availableCount
+    `SELECT lemma_key AS lemmaKey, form_count - ifnull((${startedCount}), 0) AS availableCount
      FROM (${matchingLemmas.sql}) AS matching_lemmas
      WHERE availableCount > 0 AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS})
      ORDER BY frequency_rank LIMIT $limit`,

@@ -11,10 +11,6 @@ export interface Vocabulary {
   textCoverage: number;
 }
 
-/** The lemma keys of one language are consecutive, so the first and last of these bound an index range. */
-const LEMMA_KEYS =
-  'SELECT lemma_key FROM lemmas WHERE language = $language ORDER BY frequency_rank';
-
 /**
  * Each started lemma contributes its frequency, times the share of its tokens that are its learned
  * forms or its headword. The headword counts because every card of the lemma shows it.
@@ -23,11 +19,9 @@ export function readVocabulary(reader: SqlReader, language: Language): Promise<V
   return queryAggregate(
     reader,
     `WITH started_lemmas AS (
-       SELECT lemma_key, sum(state != 'learning') AS learned_count,
-              sum((state != 'learning') * share_basis_points) AS learned_basis_points
-       FROM cards
-       WHERE state != 'new' AND lemma_key BETWEEN (${LEMMA_KEYS} LIMIT 1) AND (${LEMMA_KEYS} DESC LIMIT 1)
-       GROUP BY lemma_key
+       SELECT lemma_key, sum(learned_count) AS learned_count,
+              sum(learned_basis_points) AS learned_basis_points
+       FROM card_totals WHERE language = ? AND started_count > 0 GROUP BY lemma_key
      )
      SELECT total(learned_count) AS learnedFormCount,
             total(learned_count > 0) AS learnedLemmaCount,
@@ -35,6 +29,6 @@ export function readVocabulary(reader: SqlReader, language: Language): Promise<V
               frequency_per_million / 1e6 * (learned_basis_points + citation_share_basis_points) / 1e4
             ) AS textCoverage
      FROM started_lemmas CROSS JOIN lemmas USING (lemma_key)`,
-    { $language: language },
+    [language],
   );
 }

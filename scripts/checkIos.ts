@@ -52,6 +52,10 @@ function checkInfoPropertyList(): void {
     [],
   );
   assert.equal(info.UIBackgroundModes, undefined);
+  assert.ok(
+    info.UIApplicationSceneManifest,
+    'Info.plist lacks UIApplicationSceneManifest, which the iOS 27 SDK requires',
+  );
   assert.equal(info.UIUserInterfaceStyle, 'Automatic');
 }
 

@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
 
 import { useColors } from '@/contexts/ThemeContext';
 
@@ -13,22 +13,26 @@ import { useDailyReminder } from './useDailyReminder';
 const SESSION_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 export function RootStack(): ReactNode {
-  const colors = useColors();
+  // iOS shows this background behind the screens during a push or a swipe back.
+  const { background } = useColors();
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
   useAutomaticSync();
   useClockRefresh();
   useDailyReminder();
 
   return (
-    <>
-      <Stack
-        screenLayout={wrapInErrorBoundary}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
+    <NavigationThemeProvider value={navigationTheme}>
+      <Stack screenLayout={wrapInErrorBoundary} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="review" options={SESSION_OPTIONS} />
         <Stack.Screen name="practice" options={SESSION_OPTIONS} />
+        {/* A swipe back from anywhere but the edge would compete with the slider. */}
+        <Stack.Screen name="deck/[deck]" options={{ fullScreenGestureEnabled: false }} />
       </Stack>
       <SettingSaveError />
-    </>
+    </NavigationThemeProvider>
   );
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACE } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { StudyCard } from '@/lib/cards/studyCard';
 import { isUninflected } from '@/lib/lexicon/forms';
 
 import { FormAnswer } from './FormAnswer';
+import { MeaningAnswer } from './MeaningAnswer';
 import { SpeakButton } from './SpeakButton';
 
 /** The answer side of a self-graded card. */
@@ -17,13 +17,7 @@ export function CardAnswer({ studyCard: { lemma, form } }: { studyCard: StudyCar
 
   return (
     <View style={styles.answer}>
-      {showsMeaning ? (
-        <ThemedText variant="figure" align="center">
-          {lemma.gloss}
-        </ThemedText>
-      ) : (
-        <FormAnswer form={form} />
-      )}
+      {showsMeaning ? <MeaningAnswer gloss={lemma.gloss} /> : <FormAnswer form={form} />}
       {lemma.language === 'modern' && <SpeakButton text={form.text} />}
     </View>
   );

@@ -10,6 +10,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Panel } from '@/components/ui/Panel';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { CONTENT_COLUMN, CORNER, GUTTER, SPACE } from '@/constants/layout';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { StudyCard } from '@/lib/cards/studyCard';
 import { DECK_LABELS } from '@/lib/grammar/labels';
 
@@ -21,22 +22,15 @@ const ANSWER_HEIGHT_RATIO = 0.29;
 interface ReviewCardProps {
   studyCard: StudyCard;
   isRevealed: boolean;
-  /** Tightens the prompt, to leave room for a keyboard or a diff. */
-  isCompact?: boolean;
   onTap?: () => void;
   /** The answer area, below the prompt, or null for a card without one. */
   children: ReactNode;
 }
 
-export function ReviewCard({
-  studyCard,
-  isRevealed,
-  isCompact = false,
-  onTap,
-  children,
-}: ReviewCardProps): ReactNode {
+export function ReviewCard({ studyCard, isRevealed, onTap, children }: ReviewCardProps): ReactNode {
   const router = useRouter();
   const { height } = useWindowDimensions();
+  const isCompact = useIsShortWindow();
   const scrollRef = useRef<ScrollView>(null);
   const [answerOffset, setAnswerOffset] = useState(0);
   const { form } = studyCard;

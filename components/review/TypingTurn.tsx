@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 
 import { FooterBar } from '@/components/ui/FooterBar';
 import { useContentQuery } from '@/hooks/useDatabaseQuery';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSetting } from '@/hooks/useSettings';
 import { readLemmaForms } from '@/lib/lexicon/forms';
 import type { Grade } from '@/lib/scheduling/card';
@@ -28,7 +27,6 @@ export function TypingTurn({ turn, guardTap, onGrade }: TypingTurnProps): ReactN
   const { lemma, form, card, counts } = turn;
   const strictness = useSetting('strictness');
   const acceptMonotonicAncient = useSetting('acceptMonotonicAncient');
-  const isShortWindow = useIsShortWindow();
   const { data: lemmaForms = [] } = useContentQuery(['lemmaForms', lemma.id], (reader) =>
     readLemmaForms(reader, lemma.id),
   );
@@ -41,7 +39,7 @@ export function TypingTurn({ turn, guardTap, onGrade }: TypingTurnProps): ReactN
 
   return (
     <>
-      <ReviewCard studyCard={turn} isCompact={isShortWindow} isRevealed={answer !== null}>
+      <ReviewCard studyCard={turn} isRevealed={answer !== null}>
         {answer && (
           <FlipIn>
             <TypedResult studyCard={turn} result={answer.result} />

@@ -79,6 +79,6 @@ export function DiacriticsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: { paddingVertical: SPACE.xs, gap: SPACE.xs },
+  option: { gap: SPACE.xs },
   mark: { width: ICON_SIZE.bar },
 });

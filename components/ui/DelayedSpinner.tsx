@@ -17,7 +17,7 @@ export function DelayedSpinner(): ReactNode {
 
   return (
     <View style={styles.container}>
-      {isVisible && <ActivityIndicator aria-label="Loading" color={colors.accent} />}
+      {isVisible && <ActivityIndicator accessibilityLabel="Loading" color={colors.accent} />}
     </View>
   );
 }

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.md,
   },
-  labels: { flex: 1, paddingVertical: SPACE.xs },
+  labels: { flex: 1, paddingVertical: SPACE.sm },
 });

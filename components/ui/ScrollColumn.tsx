@@ -15,7 +15,7 @@ export function ScrollColumn({ hasBottomInset = false, children }: ScrollColumnP
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
-      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

@@ -10,6 +10,7 @@ import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+const MIN_SEGMENT_WIDTH = 72;
 
 interface SegmentedControlProps<Value extends string> {
   /** Read by VoiceOver. */
@@ -65,7 +66,8 @@ export function SegmentedControl<Value extends string>({
 
 // The track is drawn shorter than the touch areas, which keep the minimum height.
 const useStyles = createStylesHook((colors) => ({
-  control: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING },
+  // Without an exact height, Yoga widens a row of growing children to all the available width.
+  control: { height: MIN_TOUCH_SIZE, flexDirection: 'row', paddingHorizontal: TRACK_PADDING },
   track: {
     position: 'absolute',
     top: TRACK_PADDING,
@@ -75,7 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: CORNER.control + TRACK_PADDING,
     backgroundColor: colors.fill,
   },
-  touchArea: { flexGrow: 1, height: MIN_TOUCH_SIZE, paddingVertical: 2 * TRACK_PADDING },
+  touchArea: { flexGrow: 1, minWidth: MIN_SEGMENT_WIDTH, paddingVertical: 2 * TRACK_PADDING },
   segment: {
     flexGrow: 1,
     paddingHorizontal: SPACE.md,

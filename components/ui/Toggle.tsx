@@ -18,7 +18,8 @@ export function Toggle({ label, isOn, onChange }: ToggleProps): ReactNode {
   return (
     <View>
       <Switch
-        aria-label={label}
+        // Switch does not convert aria-label on iOS.
+        accessibilityLabel={label}
         value={isOn}
         trackColor={{ true: colors.accent, false: colors.border }}
         thumbColor={colors.thumb}

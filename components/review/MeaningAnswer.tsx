@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ThemedText } from '@/components/ui/ThemedText';
+import { SPACE } from '@/constants/layout';
+
+/** Splits "with (+ gen.)" before the case that a preposition takes. */
+const CASE_NOTE_START = /(?= \()/;
+
+/** The meaning of an uninflected word, one sense a line. */
+export function MeaningAnswer({ gloss }: { gloss: string }): ReactNode {
+  const senses = gloss.split(', ');
+  return (
+    <View accessible style={styles.senses}>
+      {senses.map((sense) => {
+        const [meaning, caseNote] = sense.split(CASE_NOTE_START);
+        return (
+          <ThemedText key={sense} variant={senses.length > 2 ? 'title' : 'figure'} align="center">
+            {meaning}
+            <ThemedText variant="heading" color="textSecondary">
+              {caseNote}
+            </ThemedText>
+          </ThemedText>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ senses: { gap: SPACE.xs } });

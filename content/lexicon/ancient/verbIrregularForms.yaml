@@ -488,10 +488,6 @@
   pres.act:
     participles: [{ stem: κι, type: ών }]
 
-σεύω:
-  perf.mp:
-    participles: [{ stem: ἐσσυ, type: μενος }]
-
 ὀνίνημι:
   aor.mid:
     past:

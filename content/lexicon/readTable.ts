@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { relative } from 'node:path';
 
+import { parse, type Info } from 'csv-parse/sync';
 import { isNode, LineCounter, parseDocument } from 'yaml';
 import { z } from 'zod';
 
@@ -26,21 +27,13 @@ export const COMMON_COLUMNS = {
 /** A validated row with its `filePath:lineNumber`. */
 export type LocatedRow<Row> = Row & { location: string };
 
-interface TableLine {
+interface ParsedLine {
   record: string[];
-  location: string;
+  info: Info;
 }
 
-/** Returns the non-empty lines. The tables have no quoting, so every tab separates two cells. */
-function readTableLines(filePath: string): TableLine[] {
-  const relativePath = relative(process.cwd(), filePath);
-  // TextDecoder removes the byte order mark that a spreadsheet may write.
-  return new TextDecoder()
-    .decode(readFileSync(filePath))
-    .split(/\r?\n/)
-    .flatMap((line, index) =>
-      line === '' ? [] : { record: line.split('\t'), location: `${relativePath}:${index + 1}` },
-    );
+function formatLocation(filePath: string, lineNumber: number): string {
+  return `${relative(process.cwd(), filePath)}:${lineNumber}`;
 }
 
 /** Reads a TSV file with a header row. Throws an error with the file, line and value of a bad cell. */
@@ -48,10 +41,19 @@ export function readTable<Row extends object>(
   filePath: string,
   rowSchema: z.ZodType<Row>,
 ): LocatedRow<Row>[] {
-  const [header, ...lines] = readTableLines(filePath);
+  // The typings of csv-parse do not model the result of the `info` option.
+  const [header, ...lines] = parse(readFileSync(filePath), {
+    delimiter: '\t',
+    quote: false,
+    bom: true,
+    info: true,
+    relaxColumnCount: true,
+    skipEmptyLines: true,
+  }) as unknown as ParsedLine[];
   const columnNames = header?.record ?? [];
 
-  return lines.map(({ record, location }) => {
+  return lines.map(({ record, info }) => {
+    const location = formatLocation(filePath, info.lines);
     if (record.length > columnNames.length) {
       throw new Error(`${location}: expected ${columnNames.length} cells, found ${record.length}`);
     }
@@ -66,7 +68,7 @@ export function readTable<Row extends object>(
       );
       throw new Error(`${location}: ${problems.join('; ')}`);
     }
-    return Object.assign(result.data, { location });
+    return { ...result.data, location };
   });
 }
 
@@ -75,7 +77,7 @@ export function readYaml<Value>(filePath: string, schema: z.ZodType<Value>): Val
   const lineCounter = new LineCounter();
   const document = parseDocument(readFileSync(filePath, 'utf8'), { lineCounter });
   const locateOffset = (offset: number): string =>
-    `${relative(process.cwd(), filePath)}:${lineCounter.linePos(offset).line}`;
+    formatLocation(filePath, lineCounter.linePos(offset).line);
 
   const [syntaxError] = document.errors;
   if (syntaxError) {

@@ -53,6 +53,8 @@ const LEXICON = {
     λύω: verb('loosen'),
     οἶδα: verb('know', { cells: ['perfect active'] }),
     πείθω: verb('persuade', { otherGlosses: 'middle=obey; secondPerfect=trust' }),
+    τιμάω: verb('honor', { otherGlosses: 'futureMiddle=be honored; aoristMiddle=estimate' }),
+    ψεύδω: verb('deceive', { otherGlosses: 'middle=tell lies; perfectMiddle=be deceived' }),
     στρατεύω: verb('campaign', { usage: 'intransitive' }),
     φοβέομαι: verb('be afraid'),
     ἀνήρ: nominal('noun', 'man'),
@@ -166,6 +168,9 @@ describe('Ancient form glosses', () => {
     ['ἵστημι', 'aorist indicative active first singular', 'I set up'],
     ['ἵστημι', 'aorist indicative active first singular secondAorist', 'I stood'],
     ['ἵστημι', 'perfect indicative active third singular', 'he/she/it stands'],
+    ['τιμάω', 'future indicative middle first singular', 'I will be honored'],
+    ['τιμάω', 'aorist indicative middle first singular', 'I estimated'],
+    ['ψεύδω', 'perfect indicative mediopassive first singular', 'I have been deceived'],
     ['στρατεύω', 'present indicative mediopassive first singular', 'I campaign'],
     [
       'ἐπιτελέω',

@@ -19,6 +19,9 @@ export interface VerbSense extends VerbForms {
 
 export const OTHER_SENSE_KEYS = [
   'middle',
+  'futureMiddle',
+  'aoristMiddle',
+  'perfectMiddle',
   'passive',
   'secondAorist',
   'secondPerfect',

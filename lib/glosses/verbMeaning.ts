@@ -1,6 +1,6 @@
 import type { Features, Tense } from '@/lib/grammar/features';
 
-import type { VerbInflections, VerbSense } from './glossInflections';
+import type { OtherSenseKey, VerbInflections, VerbSense } from './glossInflections';
 
 /** What a Greek verb form means, in the categories of English. */
 export interface VerbMeaning {
@@ -20,6 +20,15 @@ const PRESENT_MEANING_TENSES: Partial<Record<Tense, Tense>> = {
 };
 
 const IMPERFECTIVE_TENSES: Tense[] = ['present', 'imperfect', 'futureContinuous'];
+
+/** The keys of a middle that has its own meaning in one tense: τιμήσομαι "I will be honored". */
+const MIDDLE_SENSE_KEYS: Partial<Record<Tense, OtherSenseKey>> = {
+  future: 'futureMiddle',
+  aorist: 'aoristMiddle',
+  perfect: 'perfectMiddle',
+  pluperfect: 'perfectMiddle',
+  futurePerfect: 'perfectMiddle',
+};
 
 function createActiveMeaning(sense: VerbSense): VoiceMeaning {
   return { sense, diathesis: 'active' };
@@ -77,6 +86,10 @@ export function resolveVerbMeaning(verb: VerbInflections, features: Features): V
 
   const variantSense = variant && variant !== 'weak' && verb.senses[variant];
   if (variantSense) return { ...createActiveMeaning(variantSense), tense };
+
+  const middleKey = (voice === 'middle' || voice === 'mediopassive') && MIDDLE_SENSE_KEYS[tense];
+  const middleSense = middleKey && verb.senses[middleKey];
+  if (middleSense) return { ...createActiveMeaning(middleSense), tense };
 
   switch (voice) {
     case 'active':

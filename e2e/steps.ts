@@ -15,7 +15,7 @@ export function pressButton(name: string): Step {
 }
 
 export function fillField(label: string, text: string): Step {
-  return (page) => page.getByLabel(label, { exact: true }).pressSequentially(text);
+  return (page) => page.getByLabel(label, { exact: true }).fill(text);
 }
 
 export function scrollToText(text: string): Step {

@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { BUTTON_HEIGHT, CORNER, MIN_TOUCH_SIZE, SPACE } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { createStylesHook } from '@/hooks/createStylesHook';
 
 import { Icon } from './Icon';
@@ -53,6 +54,7 @@ export function Button({
         variant={isText ? 'bodyEmphasis' : 'heading'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={isText ? MAX_FONT_SCALE.bar : MAX_FONT_SCALE.content}
         style={styles.label}
       >
         {label}

@@ -7,6 +7,8 @@ import { convertToEspeakPhonemes } from './espeakPhonemes';
 const VOICES: Record<Language, string> = { modern: 'el', ancient: 'grc' };
 const WORDS_PER_MINUTE = 140;
 const BITRATE_KBPS = 24;
+/** eSpeak's own rate, so that the encoder does not resample. */
+const SAMPLE_RATE_HZ = 22_050;
 const MAX_SAMPLE_AMPLITUDE = 32_768;
 
 /** Returns a function that speaks an IPA transcription as a complete MP3 file. */
@@ -27,7 +29,12 @@ export async function createSynthesizer(language: Language): Promise<(ipa: strin
     const audibleLength = samples.findLastIndex((sample) => sample !== 0) + 1;
     if (audibleLength === 0) throw new Error(`eSpeak produced no sound for IPA "${ipa}"`);
 
-    encoder.configure({ sampleRate: espeak.get_samplerate(), channels: 1, bitrate: BITRATE_KBPS });
+    encoder.configure({
+      sampleRate: espeak.get_samplerate(),
+      channels: 1,
+      bitrate: BITRATE_KBPS,
+      outputSampleRate: SAMPLE_RATE_HZ,
+    });
     // The encoder reuses its output buffer, so the frames are copied before it is finalized.
     const frames = Buffer.from(
       encoder.encode([new Float32Array(samples).subarray(0, audibleLength)]),

@@ -63,7 +63,8 @@ function splitFormKeys(
   const { stem, ending } = splitWordAt(mainWord, stemLength);
   const primary = { stem: getCachedSearchKey(stem), ending: getCachedSearchKey(ending) };
   const alternativeKeys = alternatives.map((alternative) => {
-    const key = createSearchKey(getMainWord(alternative, language));
+    const parts = splitWordAt(getMainWord(alternative, language), stem.length);
+    const key = getCachedSearchKey(parts.stem) + getCachedSearchKey(parts.ending);
     const hasPrimaryStem = key.startsWith(primary.stem);
     return splitWordAt(
       key,

@@ -1,7 +1,7 @@
 import type { Database, Statement } from 'sql.js';
 
-import { DECKS, type Deck } from '@/lib/grammar/categories';
-import { FEATURE_NAMES, type Features } from '@/lib/grammar/features';
+import { DECKS, LANGUAGES, type Deck, type Language } from '@/lib/grammar/categories';
+import { FEATURE_NAMES, FEATURE_VALUES, type Features } from '@/lib/grammar/features';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
 
 import { isFeatureless } from '../glosses/deriveGlossInflections';
@@ -19,6 +19,16 @@ export interface SlottedForm {
 function getDeck(entry: LexiconEntry, features: Features): Deck {
   if (isFeatureless(features)) return 'other';
   return features.mood === 'participle' ? 'participle' : entry.partOfSpeech;
+}
+
+/** Returns a distinct integer per slot, with one digit per property. It runs for every form, and a string would be slower. */
+function encodeSlot(language: Language, deck: Deck, features: Features): number {
+  let signature = LANGUAGES.indexOf(language) * DECKS.length + DECKS.indexOf(deck);
+  for (const name of FEATURE_NAMES) {
+    const values: readonly unknown[] = FEATURE_VALUES[name];
+    signature = signature * (values.length + 1) + values.indexOf(features[name]) + 1;
+  }
+  return signature;
 }
 
 /** Writes `slots`, `slot_sets` and `deck_lemmas`. */
@@ -46,9 +56,8 @@ export class SlotWriter {
 
   private getOrCreateSlotKey(entry: LexiconEntry, deck: Deck, cell: Features): number {
     const features = deck === 'noun' ? { ...cell, gender: entry.gender ?? undefined } : cell;
-    const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
-    const signature = `${entry.language} ${deck} ${featureValues.join()}`;
-    return this.slots.getOrCreateKey(signature, (key) =>
+    return this.slots.getOrCreateKey(encodeSlot(entry.language, deck, features), (key) => {
+      const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
       this.insertSlot.run([
         key,
         entry.language,
@@ -56,8 +65,8 @@ export class SlotWriter {
         getSlotCode(cell),
         JSON.stringify(features),
         ...featureValues,
-      ]),
-    );
+      ]);
+    });
   }
 
   private getOrCreateSlotSetKey(formScope: string, forms: SlottedForm[]): number {

@@ -168,6 +168,7 @@ describe('Ancient form glosses', () => {
     ['ἵστημι', 'aorist indicative active first singular', 'I set up'],
     ['ἵστημι', 'aorist indicative active first singular secondAorist', 'I stood'],
     ['ἵστημι', 'perfect indicative active third singular', 'he/she/it stands'],
+    ['ἵστημι', 'futurePerfect indicative mediopassive first singular', 'I will stand'],
     ['τιμάω', 'future indicative middle first singular', 'I will be honored'],
     ['τιμάω', 'aorist indicative middle first singular', 'I estimated'],
     ['ψεύδω', 'perfect indicative mediopassive first singular', 'I have been deceived'],

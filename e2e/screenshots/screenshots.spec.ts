@@ -14,6 +14,7 @@ const SETTLE_DURATION_MS = 400;
 async function captureVariants(page, stateName) {
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_DURATION_MS);

@@ -77,10 +77,14 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 
   'typing-ancient': {
     url: ANCIENT_TYPING,
-    steps: [fillField('Your answer', 'ἱερᾶ')],
+    steps: ['ι', 'Rough breathing', 'ε', 'ρ', 'α', 'Circumflex'].map(pressButton),
     text: 'Check',
   },
-  'typing-modern': { url: MODERN_TYPING, steps: [fillField('Your answer', 'γρά')], text: 'Check' },
+  'typing-modern': {
+    url: MODERN_TYPING,
+    steps: ['γ', 'ρ', 'α', 'Accent'].map(pressButton),
+    text: 'Check',
+  },
   'typing-system-keyboard': {
     url: ANCIENT_TYPING,
     steps: [pressButton('Use the system keyboard')],

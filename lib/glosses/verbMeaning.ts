@@ -72,6 +72,8 @@ function findPresentMeaningSense(verb: VerbInflections, features: Features): Ver
   if (features.variant === 'secondPerfect' && secondPerfect) {
     return secondPerfect.isStative ? secondPerfect : undefined;
   }
+  // A future perfect has this meaning in either voice: ἑστήξω and ἑστήξομαι are "I will stand".
+  if (features.tense === 'futurePerfect') return perfect;
   return features.voice === 'active' || lacksActive(verb, 'perfect') ? perfect : undefined;
 }
 

@@ -5,5 +5,6 @@ import type { Language } from '@/lib/grammar/categories';
  * precede it (θα έχω γράψει), and the Ancient auxiliary follows it (λελυμένος ὦ).
  */
 export function getMainWord(text: string, language: Language): string {
+  if (!text.includes(' ')) return text;
   return text.split(' ').at(language === 'modern' ? -1 : 0) ?? text;
 }

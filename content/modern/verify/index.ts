@@ -2,6 +2,7 @@ import type { PartOfSpeech } from '@/lib/grammar/categories';
 
 import { readMirrorFile } from '../../sources/mirror';
 import type { LexiconEntry, VerificationResult } from '../../types';
+import { createVerificationResult } from '@/content/verificationResult';
 import { getMainWord } from '../cells';
 import { readLemmas, type Lemma } from '../lexicon/readLemmas';
 import { findAccentViolation } from './accentRules';
@@ -33,8 +34,12 @@ function createResult(
   mismatches: string[],
   minimumRate: number | null,
 ): VerificationResult {
-  const matchCount = totalCount - mismatches.length;
-  return { label: `Modern ${label}`, matchCount, totalCount, minimumRate, mismatches };
+  return createVerificationResult({
+    label: `Modern ${label}`,
+    totalCount,
+    minimumRate,
+    mismatches,
+  });
 }
 
 function compareLemma(lemma: Lemma, reference: Reference): CellComparison[] {

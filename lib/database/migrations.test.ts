@@ -1,0 +1,15 @@
+import { createHash } from 'node:crypto';
+
+import { MIGRATIONS } from './migrations';
+
+// Learners' databases have already run these, so a schema change needs a new migration.
+it.each([[1, '745aa9b5af09ccd0a50293d07336c49f']])(
+  'keeps released migration %i unchanged',
+  (version, expectedMd5) => {
+    expect(
+      createHash('md5')
+        .update(MIGRATIONS[version - 1])
+        .digest('hex'),
+    ).toBe(expectedMd5);
+  },
+);

@@ -26,7 +26,7 @@ export function TodayFigures({ language }: { language: Language }): ReactNode {
         align="center"
         figures={[
           { label: 'Reviews today', value: formatInteger(today.reviewCount) },
-          { label: 'Accuracy', value: formatPercentage(today.correctCount / today.reviewCount) },
+          { label: 'Accuracy', value: formatPercentage(1 - today.missedCount / today.reviewCount) },
           { label: 'New', value: formatInteger(today.newCount) },
         ]}
       />

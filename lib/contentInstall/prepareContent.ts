@@ -54,7 +54,7 @@ export async function restorePreviousContent(
   return tryAttachContent(database, contentFiles.getPath(fileName));
 }
 
-function attachContent(database: Database, path: string): Promise<void> {
+export function attachContent(database: Database, path: string): Promise<void> {
   return database.runExclusively(async (connection) => {
     const schemas = await connection.queryRows<{ name: string }>('PRAGMA database_list');
     if (schemas.some((schema) => schema.name === 'content')) {
@@ -63,6 +63,10 @@ function attachContent(database: Database, path: string): Promise<void> {
     await connection.runStatement('ATTACH ? AS content', [path]);
     // Throws unless the file is a content database.
     await connection.queryRows('SELECT content_version FROM content.content_meta');
+    // In KiB. The default of 2 MB is less than Study reads from a history of several years.
+    await connection.runScript(
+      'PRAGMA main.cache_size = -16000; PRAGMA content.cache_size = -8000',
+    );
   });
 }
 

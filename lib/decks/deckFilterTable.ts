@@ -17,16 +17,30 @@ export async function readDeckFilter(
   language: Language,
   deck: Deck,
 ): Promise<DeckFilter> {
-  const [row] = await reader.queryRows<{ value: string }>(
-    'SELECT value FROM deck_filters WHERE language = ? AND deck = ?',
-    [language, deck],
-  );
-  return row ? (JSON.parse(row.value) as DeckFilter) : createDefaultDeckFilter(language, deck);
+  return findFilter(await readSavedFilters(reader, language), language, deck);
 }
 
 /** Returns the filter of each deck, in `DECKS` order. */
-export function readDeckFilters(reader: SqlReader, language: Language): Promise<DeckFilter[]> {
-  return Promise.all(DECKS.map((deck) => readDeckFilter(reader, language, deck)));
+export async function readDeckFilters(
+  reader: SqlReader,
+  language: Language,
+): Promise<DeckFilter[]> {
+  const savedFilters = await readSavedFilters(reader, language);
+  return DECKS.map((deck) => findFilter(savedFilters, language, deck));
+}
+
+async function readSavedFilters(reader: SqlReader, language: Language): Promise<DeckFilter[]> {
+  const rows = await reader.queryRows<{ value: string }>(
+    'SELECT value FROM deck_filters WHERE language = ?',
+    [language],
+  );
+  return rows.map((row) => JSON.parse(row.value) as DeckFilter);
+}
+
+function findFilter(savedFilters: DeckFilter[], language: Language, deck: Deck): DeckFilter {
+  return (
+    savedFilters.find((filter) => filter.deck === deck) ?? createDefaultDeckFilter(language, deck)
+  );
 }
 
 /** Stores `filter` unchanged, without queueing it for sync. */

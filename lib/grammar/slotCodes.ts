@@ -43,12 +43,12 @@ interface FormIdParts {
 
 /** Returns the permanent code of a paradigm cell, such as `aor.ind.act.3.pl`. */
 export function getSlotCode(features: Features): string {
-  const codes: string[] = [];
+  let slotCode = '';
   for (const name of FEATURE_NAMES) {
-    const code = lookUpFeature(FEATURE_CODES, features, name);
-    if (code !== undefined) codes.push(code);
+    const code = features[name] && lookUpFeature(FEATURE_CODES, features, name);
+    if (code) slotCode = slotCode === '' ? code : `${slotCode}.${code}`;
   }
-  return codes.length === 0 ? UNINFLECTED_SLOT_CODE : codes.join('.');
+  return slotCode === '' ? UNINFLECTED_SLOT_CODE : slotCode;
 }
 
 /** Returns the permanent id of a form, such as `grc-luo:aor.ind.act.3.pl`. */

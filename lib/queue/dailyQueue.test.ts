@@ -93,6 +93,12 @@ describe('a due card', () => {
     expect((await readHead(device)).formId).toBeNull();
   });
 
+  it('is withheld when it is archived', async () => {
+    const device = await createDeviceWithDueCard('el-unknown:base');
+
+    expect((await readHead(device)).formId).toBeNull();
+  });
+
   it('is withheld when its lemma is suspended', async () => {
     const device = await createDeviceWithDueCard(VERB_FORM_ID);
 

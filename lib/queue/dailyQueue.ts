@@ -64,13 +64,14 @@ function chooseNextFormId(
 
 /** Removes the forms that have been started or suspended since `formIds` was planned. */
 async function filterStillNew(reader: SqlReader, formIds: string[]): Promise<string[]> {
-  const plannedForms = formIds.map((formId) => ({ formId, lemmaId: parseFormId(formId).lemmaId }));
-  const rows = await reader.queryRows<{ formId: string }>(
-    `SELECT value ->> 'formId' AS formId FROM json_each(?)
-     WHERE NOT EXISTS (SELECT 1 FROM cards WHERE form_id = value ->> 'formId' AND state != 'new')
-       AND value ->> 'lemmaId' NOT IN (SELECT lemma_id FROM suspensions WHERE is_suspended)
-     ORDER BY key`,
-    [JSON.stringify(plannedForms)],
+  const excludedRows = await reader.queryRows<{ id: string }>(
+    `SELECT form_id AS id FROM cards
+     WHERE form_id IN (SELECT value FROM json_each(?)) AND state != 'new'
+     UNION ALL SELECT lemma_id FROM suspensions WHERE is_suspended`,
+    [JSON.stringify(formIds)],
   );
-  return rows.map((row) => row.formId);
+  const excludedIds = new Set(excludedRows.map((row) => row.id));
+  return formIds.filter(
+    (formId) => !excludedIds.has(formId) && !excludedIds.has(parseFormId(formId).lemmaId),
+  );
 }

@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
-import type { Deck } from '@/lib/grammar/categories';
+import { DECKS, MAX_FREQUENCY_RANK, type Deck } from '@/lib/grammar/categories';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
 import type { SqlReader, SqlValue } from '@/services/database';
 
@@ -17,9 +17,8 @@ const LEARN_AHEAD_MINUTES = 20;
 const TIME_ZONE_TOLERANCE_HOURS = 12;
 
 const IS_ELIGIBLE = `
-  cards.language = $language AND state != 'new'
-  AND ${HAS_LISTED_SLOT}
-  AND frequency_rank <= $maxRanksByDeck ->> deck
+  language = $language AND state != 'new' AND lemma_key IS NOT NULL
+  AND ($isUnfiltered OR (${HAS_LISTED_SLOT} AND frequency_rank <= $maxRanksByDeck ->> deck))
   AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS})`;
 
 /** A review card of today or earlier, or a learning card within the learn-ahead limit. */
@@ -99,8 +98,12 @@ export function countCardsByDue(
 
 function createScopeParameters({ language, filters }: StudyScope): Record<string, SqlValue> {
   const maxRanksByDeck = Object.fromEntries(filters.map(({ deck, maxRank }) => [deck, maxRank]));
+  const wholeDecks = filters.filter(
+    (filter) => !filter.hasChips && filter.maxRank === MAX_FREQUENCY_RANK,
+  );
   return {
     $language: language,
+    $isUnfiltered: Number(wholeDecks.length === DECKS.length),
     $slotKeys: serializeSlotKeys(filters),
     $maxRanksByDeck: JSON.stringify(maxRanksByDeck),
   };

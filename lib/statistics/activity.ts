@@ -17,11 +17,12 @@ export interface Activity extends TimeSpan {
   reviewCount: number;
   /** How many of `reviewCount` were a card's first grade. */
   newCount: number;
-  /** How many of `reviewCount` were not Again. */
-  correctCount: number;
+  /** How many of `reviewCount` were Again. */
+  missedCount: number;
   /** How many of `reviewCount` were of a card in the review state. Retention is measured on these. */
   retentionReviewCount: number;
-  retainedCount: number;
+  /** How many of `retentionReviewCount` were Again. */
+  lapseCount: number;
 }
 
 /** Returns `spanCount` consecutive spans of `dayCount` study days, oldest first. The last ends with the day of `now`. */
@@ -44,10 +45,10 @@ export function readActivity(
   return queryAggregate(
     reader,
     `SELECT $start AS start, $end AS "end", count(*) AS reviewCount,
-            total(previous_state = 'new') AS newCount,
-            total(grade != $again) AS correctCount,
-            total(previous_state = 'review') AS retentionReviewCount,
-            total(previous_state = 'review' AND grade != $again) AS retainedCount
+            count(*) FILTER (WHERE previous_state = 'new') AS newCount,
+            count(*) FILTER (WHERE grade = $again) AS missedCount,
+            count(*) FILTER (WHERE previous_state = 'review') AS retentionReviewCount,
+            count(*) FILTER (WHERE grade = $again AND previous_state = 'review') AS lapseCount
      FROM review_logs WHERE language = $language AND reviewed_at >= $start AND reviewed_at < $end`,
     { $language: language, $start: span.start, $end: span.end, $again: Grade.Again },
   );
@@ -56,6 +57,6 @@ export function readActivity(
 /** Returns the fraction of review-state cards that were recalled, or null if none were reviewed. */
 export function calculateRetention(activities: Activity[]): number | null {
   const reviewCount = activities.reduce((sum, activity) => sum + activity.retentionReviewCount, 0);
-  const retainedCount = activities.reduce((sum, activity) => sum + activity.retainedCount, 0);
-  return reviewCount === 0 ? null : retainedCount / reviewCount;
+  const lapseCount = activities.reduce((sum, activity) => sum + activity.lapseCount, 0);
+  return reviewCount === 0 ? null : (reviewCount - lapseCount) / reviewCount;
 }

@@ -9,6 +9,8 @@ module.exports = {
   globalSetup: '<rootDir>/test/buildSampleContent.js',
   // The first screen test of a worker compiles React Native, which is slow on a cold cache.
   testTimeout: 180_000,
+  // The default leaves one core idle, which on two cores runs every suite in one process.
+  maxWorkers: '100%',
   projects: [
     { displayName: 'node', testMatch: ['<rootDir>/**/*.test.ts'], moduleNameMapper },
     {

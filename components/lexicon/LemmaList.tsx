@@ -6,6 +6,9 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { CONTENT_COLUMN, CORNER, GUTTER, SPACE } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
 
+/** One screen of rows. By default FlashList renders and measures two at a time. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+
 interface LemmaListProps<Item> {
   /** A new array returns the list to its top. */
   items: Item[];
@@ -26,6 +29,7 @@ export function LemmaList<Item>({ items, renderRow, footnote }: LemmaListProps<I
     <FlashList
       ref={listRef}
       data={items}
+      overrideProps={FIRST_RENDER_OPTIONS}
       renderItem={({ item, index }) => (
         <View style={styles.column}>
           <View

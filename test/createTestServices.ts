@@ -12,8 +12,11 @@ import { loadSampleContent } from './sampleContent';
 /** Returns the services of a device on which the app has never run. SQLite is real. */
 export async function createTestServices() {
   const sqlJs = await initSqlJs();
+  const connection = createSqlJsConnection(new sqlJs.Database());
+  // The journal file and file locks of sql.js would make each transaction slow.
+  await connection.runScript('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
   return {
-    connection: createSqlJsConnection(new sqlJs.Database()),
+    connection,
     bundledContent: loadSampleContent(),
     contentFiles: createMemoryFileStorage(sqlJs),
     audioFiles: createMemoryFileStorage(sqlJs),

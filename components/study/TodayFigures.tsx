@@ -6,18 +6,15 @@ import { FigureRow } from '@/components/ui/FigureRow';
 import { SPACE } from '@/constants/layout';
 import { useUserQuery } from '@/hooks/useDatabaseQuery';
 import type { Language } from '@/lib/grammar/categories';
-import { getStudyDayStart } from '@/lib/scheduling/studyDay';
-import { readActivity } from '@/lib/statistics/activity';
+import { listTimeSpans, readActivities } from '@/lib/statistics/activity';
 import { formatInteger, formatPercentage } from '@/lib/text/numbers';
 
 /** Renders nothing on a day without reviews. */
 export function TodayFigures({ language }: { language: Language }): ReactNode {
-  const { data: today } = useUserQuery(['todayActivity', language], (reader, now) =>
-    readActivity(reader, language, {
-      start: getStudyDayStart(now).getTime(),
-      end: getStudyDayStart(now, 1).getTime(),
-    }),
+  const { data: activities } = useUserQuery(['todayActivity', language], (reader, now) =>
+    readActivities(reader, language, listTimeSpans(now, 1)),
   );
+  const today = activities?.[0];
   if (!today || today.reviewCount === 0) return null;
   return (
     <View style={styles.container}>

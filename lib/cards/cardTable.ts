@@ -47,7 +47,7 @@ export async function writeCard(
   logChecksum = EMPTY_LOG_CHECKSUM,
 ): Promise<void> {
   const { language, lemmaId, slotCode } = parseFormId(card.formId);
-  // REPLACE would delete the row without running the trigger that maintains card_totals.
+  // REPLACE would delete the row without running the trigger that maintains lemma_totals.
   await transaction.runStatement('DELETE FROM cards WHERE form_id = ?', [card.formId]);
   await transaction.runStatement(
     `INSERT INTO cards (

@@ -42,9 +42,11 @@ export function readReviewLogs(reader: SqlReader, formId: string): Promise<Revie
 }
 
 /** Stores `log` unless it has a tombstone, without queueing it for sync. */
-export function writeReviewLog(transaction: Transaction, log: ReviewLog): Promise<void> {
-  return transaction.runStatement(
-    `REPLACE INTO review_logs (
+export async function writeReviewLog(transaction: Transaction, log: ReviewLog): Promise<void> {
+  // REPLACE would delete a stored log without running the trigger that maintains review_totals.
+  await deleteReviewLog(transaction, log.id);
+  await transaction.runStatement(
+    `INSERT INTO review_logs (
        id, form_id, language, grade, mode, typed, reviewed_at, elapsed_days, scheduled_days,
        previous_state, updated_at
      ) SELECT ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?
@@ -75,7 +77,11 @@ export async function writeTombstone(
     'REPLACE INTO review_log_tombstones (log_id, form_id, updated_at) VALUES (?, ?, ?)',
     [tombstone.logId, tombstone.formId, tombstone.updatedAt],
   );
-  await transaction.runStatement('DELETE FROM review_logs WHERE id = ?', [tombstone.logId]);
+  await deleteReviewLog(transaction, tombstone.logId);
+}
+
+function deleteReviewLog(transaction: Transaction, logId: string): Promise<void> {
+  return transaction.runStatement('DELETE FROM review_logs WHERE id = ?', [logId]);
 }
 
 export async function isSurvivingLog(reader: SqlReader, logId: string): Promise<boolean> {

@@ -2,7 +2,7 @@
  * The tables of the read-only content database.
  *
  * Integer keys (`*_key`) are valid within one content version only. `lemma_id` and `slots.code` are
- * permanent. Within a language, `lemma_key` ascends with `frequency_rank`.
+ * permanent. Each language has one range of `lemma_key`, which ascends with `frequency_rank`.
  */
 export const CONTENT_SCHEMA = `
   CREATE TABLE content_meta (

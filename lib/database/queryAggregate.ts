@@ -10,3 +10,17 @@ export async function queryAggregate<Row>(
   if (row === undefined) throw new Error(`sql yielded no row: ${sql}`);
   return row;
 }
+
+/**
+ * Runs a query whose only column is a `json_group_array`, and returns the array. For hundreds of
+ * rows, parsing one string is faster than receiving each value from SQLite.
+ */
+export async function queryJsonArray<Item>(
+  reader: SqlReader,
+  sql: string,
+  parameters?: SqlParameters,
+): Promise<Item[]> {
+  const row = await queryAggregate<Record<string, string>>(reader, sql, parameters);
+  const [json] = Object.values(row) as [string];
+  return JSON.parse(json) as Item[];
+}

@@ -1,4 +1,4 @@
-import { queryAggregate } from '@/lib/database/queryAggregate';
+import { queryJsonArray } from '@/lib/database/queryAggregate';
 import type { Voice } from '@/lib/grammar/features';
 import type { SqlReader, SqlValue } from '@/services/database';
 
@@ -26,17 +26,13 @@ export async function resolveFilter(
     `$${name}`,
     JSON.stringify(selectedValues[name]),
   ]);
-  const { slot_keys } = await queryAggregate<{ slot_keys: string }>(
+  const slotKeys = await queryJsonArray<number>(
     reader,
-    `SELECT json_group_array(slot_key) AS slot_keys FROM slots
+    `SELECT json_group_array(slot_key) FROM slots
      WHERE language = $language AND deck = $deck ${chipConditions.join(' ')}`,
     { $language: filter.language, $deck: filter.deck, ...Object.fromEntries(chipParameters) },
   );
-  return {
-    ...filter,
-    hasChips: restrictedFeatures.length > 0,
-    slotKeys: JSON.parse(slot_keys) as number[],
-  };
+  return { ...filter, hasChips: restrictedFeatures.length > 0, slotKeys };
 }
 
 /** A mediopassive form is both middle and passive. */

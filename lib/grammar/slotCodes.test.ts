@@ -1,5 +1,5 @@
 import { FEATURE_VALUES } from './features';
-import { getSlotCode, parseFormId } from './slotCodes';
+import { getSlotCode, parseFormId, parseSlotCode } from './slotCodes';
 
 it.each([
   ['tense', 'pres impf fut futcont aor perf plup futperf'],
@@ -43,4 +43,12 @@ it.each([
   ['el-kai:base', { language: 'modern', lemmaId: 'el-kai', slotCode: 'base' }],
 ])('parses the form id %s', (formId, expected) => {
   expect(parseFormId(formId)).toEqual(expected);
+});
+
+it.each([
+  ['base', {}],
+  ['dat.sg.f.comp', { case: 'dative', number: 'singular', gender: 'f', degree: 'comparative' }],
+  ['aor.inf.act.aor2', { tense: 'aorist', mood: 'infinitive', voice: 'active', variant: 'secondAorist' }],
+])('parses the slot code %s', (slotCode, expected) => {
+  expect(parseSlotCode(slotCode)).toEqual(expected);
 });

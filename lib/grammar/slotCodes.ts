@@ -31,6 +31,12 @@ const FEATURE_CODES: FeatureTable = {
   variant: { secondAorist: 'aor2', secondPerfect: 'perf2', weak: 'weak' },
 };
 
+const FEATURES_BY_CODE = new Map(
+  FEATURE_NAMES.flatMap((name) =>
+    Object.entries(FEATURE_CODES[name]).map(([value, code]) => [code, { name, value }]),
+  ),
+);
+
 const UNINFLECTED_SLOT_CODE = 'base';
 const FORM_ID_SEPARATOR = ':';
 const ANCIENT_LEMMA_ID_PREFIX = 'grc-';
@@ -49,6 +55,22 @@ export function getSlotCode(features: Features): string {
     if (code) slotCode = slotCode === '' ? code : `${slotCode}.${code}`;
   }
   return slotCode === '' ? UNINFLECTED_SLOT_CODE : slotCode;
+}
+
+const featuresBySlotCode = new Map<string, Features>();
+
+/** The inverse of `getSlotCode`. It ignores each part of `slotCode` that names no feature. */
+export function parseSlotCode(slotCode: string): Readonly<Features> {
+  const cachedFeatures = featuresBySlotCode.get(slotCode);
+  if (cachedFeatures) return cachedFeatures;
+
+  const features: Record<string, string> = {};
+  for (const code of slotCode.split('.')) {
+    const feature = FEATURES_BY_CODE.get(code);
+    if (feature) features[feature.name] = feature.value;
+  }
+  featuresBySlotCode.set(slotCode, features);
+  return features;
 }
 
 /** Returns the permanent id of a form, such as `grc-luo:aor.ind.act.3.pl`. */

@@ -1,7 +1,8 @@
+import { queryJsonArray } from '@/lib/database/queryAggregate';
 import { composeFormGloss, type GlossInflections } from '@/lib/glosses/composeFormGloss';
 import type { Deck } from '@/lib/grammar/categories';
-import type { Features } from '@/lib/grammar/features';
-import { createFormId, parseFormId } from '@/lib/grammar/slotCodes';
+import type { Features, Gender } from '@/lib/grammar/features';
+import { createFormId, parseFormId, parseSlotCode } from '@/lib/grammar/slotCodes';
 import type { SqlReader } from '@/services/database';
 
 export interface Form {
@@ -19,30 +20,35 @@ export interface Form {
   glossInflections: GlossInflections;
 }
 
-interface FormRow {
-  code: string;
-  deck: Deck;
-  features: string;
-  text: string;
-  alternatives: string | null;
-  ending_index: number | null;
-  is_common: number;
-}
+type FormRow = [
+  studyOrder: number,
+  slotCode: string,
+  deck: Deck,
+  gender: Gender | null,
+  text: string,
+  alternatives: string | null,
+  endingIndex: number | null,
+  isCommon: number,
+];
 
 const SELECT_FORMS = `
-  SELECT code, deck, features, text, alternatives, ending_index, is_common
+  SELECT json_group_array(json_array(
+    study_order, code, deck, gender, text, alternatives, ending_index, is_common
+  ))
   FROM forms JOIN slots USING (slot_key)
   WHERE lemma_key = (SELECT lemma_key FROM lemmas WHERE lemma_id = ?)`;
 
 /** Returns every form of a lemma in new-card order, or none if `lemmaId` is unknown. */
 export async function readLemmaForms(reader: SqlReader, lemmaId: string): Promise<Form[]> {
-  const rows = await reader.queryRows<FormRow>(`${SELECT_FORMS} ORDER BY study_order`, [lemmaId]);
+  const rows = await queryJsonArray<FormRow>(reader, SELECT_FORMS, [lemmaId]);
+  rows.sort(([firstOrder], [secondOrder]) => firstOrder - secondOrder);
   return convertRows(reader, lemmaId, rows);
 }
 
 export async function readForm(reader: SqlReader, formId: string): Promise<Form | null> {
   const { lemmaId, slotCode } = parseFormId(formId);
-  const rows = await reader.queryRows<FormRow>(
+  const rows = await queryJsonArray<FormRow>(
+    reader,
     `${SELECT_FORMS} AND slot_key IN (SELECT slot_key FROM slots WHERE code = ?)`,
     [lemmaId, slotCode],
   );
@@ -68,15 +74,17 @@ async function convertRows(reader: SqlReader, lemmaId: string, rows: FormRow[]):
   if (!lemma) return [];
 
   const glossInflections = JSON.parse(lemma.gloss_inflections) as GlossInflections;
-  return rows.map((row) => ({
-    id: createFormId(lemmaId, row.code),
+  return rows.map(([, slotCode, deck, gender, text, alternatives, endingIndex, isCommon]) => ({
+    id: createFormId(lemmaId, slotCode),
     lemmaId,
-    deck: row.deck,
-    features: JSON.parse(row.features) as Features,
-    text: row.text,
-    alternatives: row.alternatives?.split('|') ?? [],
-    endingIndex: row.ending_index,
-    isCommon: row.is_common === 1,
+    deck,
+    // A noun's slot code omits its gender.
+    features:
+      deck === 'noun' && gender ? { ...parseSlotCode(slotCode), gender } : parseSlotCode(slotCode),
+    text,
+    alternatives: alternatives?.split('|') ?? [],
+    endingIndex,
+    isCommon: isCommon === 1,
     glossInflections,
   }));
 }

@@ -1,5 +1,3 @@
-import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
-import { createMatchingLemmasQuery, type ResolvedFilter } from '@/lib/decks/resolvedFilter';
 import type { Deck, Language } from '@/lib/grammar/categories';
 import { createFormId } from '@/lib/grammar/slotCodes';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
@@ -7,15 +5,11 @@ import type { SqlReader } from '@/services/database';
 
 import { allocateNewCards, type LemmaQuota } from './newCardQuotas';
 import { HAS_LISTED_SLOT, serializeSlotKeys, type StudyScope } from './studyScope';
+import { readUnstartedLemmas } from './unstartedLemmas';
 
 export interface NewCard {
   formId: string;
   deck: Deck;
-}
-
-interface UnstartedLemma {
-  lemmaKey: number;
-  availableCount: number;
 }
 
 /** Returns the new cards that remain for the study day of `now`, in study order. */
@@ -58,55 +52,6 @@ async function readLemmaKeysStartedToday(
     [language, getStudyDayStart(now).getTime(), getStudyDayStart(now, 1).getTime()],
   );
   return rows.map((row) => row.lemma_key);
-}
-
-/** Returns the `limit` most frequent lemmas that have an eligible form which is not started. */
-async function readUnstartedLemmas(
-  reader: SqlReader,
-  scope: StudyScope,
-  limit: number,
-): Promise<UnstartedLemma[]> {
-  // A verb occurs in two decks, Verbs and Participles.
-  const countsByLemmaKey = new Map<number, number>();
-  for (const filter of scope.filters) {
-    for (const { lemmaKey, availableCount } of await readUnstartedDeckLemmas(
-      reader,
-      filter,
-      limit,
-    )) {
-      countsByLemmaKey.set(lemmaKey, (countsByLemmaKey.get(lemmaKey) ?? 0) + availableCount);
-    }
-  }
-  return [...countsByLemmaKey]
-    .map(([lemmaKey, availableCount]) => ({ lemmaKey, availableCount }))
-    .sort((first, second) => first.lemmaKey - second.lemmaKey)
-    .slice(0, limit);
-}
-
-const STARTED_COUNT_OF_DECK = `
-  SELECT iif($formScope = 'all', started_count, started_common_count) FROM card_totals
-  WHERE language = $language AND lemma_key = matching_lemmas.lemma_key AND deck = $deck`;
-
-const STARTED_COUNT_OF_SLOTS = `
-  SELECT count(*) FROM cards
-  WHERE lemma_key = matching_lemmas.lemma_key AND ${HAS_LISTED_SLOT}
-    AND state != 'new' AND (is_common OR $formScope = 'all')`;
-
-/** Subtracts each lemma's matching started cards from its matching forms. */
-function readUnstartedDeckLemmas(
-  reader: SqlReader,
-  filter: ResolvedFilter,
-  limit: number,
-): Promise<UnstartedLemma[]> {
-  const matchingLemmas = createMatchingLemmasQuery(filter);
-  const startedCount = filter.hasChips ? STARTED_COUNT_OF_SLOTS : STARTED_COUNT_OF_DECK;
-  return reader.queryRows<UnstartedLemma>(
-    `SELECT lemma_key AS lemmaKey, form_count - ifnull((${startedCount}), 0) AS availableCount
-     FROM (${matchingLemmas.sql}) AS matching_lemmas
-     WHERE availableCount > 0 AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS})
-     ORDER BY frequency_rank LIMIT $limit`,
-    { ...matchingLemmas.parameters, $limit: limit },
-  );
 }
 
 /** Returns the first `cardCount` eligible, unstarted forms of each lemma in `quotas`. */

@@ -1,8 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
-import { queryAggregate } from '@/lib/database/queryAggregate';
 import type { Language } from '@/lib/grammar/categories';
-import { Grade } from '@/lib/scheduling/card';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
 import type { SqlReader } from '@/services/database';
 
@@ -37,20 +35,24 @@ export function listTimeSpans(now: Date, spanCount: number, dayCount = 1): TimeS
   return spans;
 }
 
-export function readActivity(
+/** Returns the activity of each of `spans`, in their order. */
+export function readActivities(
   reader: SqlReader,
   language: Language,
-  span: TimeSpan,
-): Promise<Activity> {
-  return queryAggregate(
-    reader,
-    `SELECT $start AS start, $end AS "end", count(*) AS reviewCount,
-            count(*) FILTER (WHERE previous_state = 'new') AS newCount,
-            count(*) FILTER (WHERE grade = $again) AS missedCount,
-            count(*) FILTER (WHERE previous_state = 'review') AS retentionReviewCount,
-            count(*) FILTER (WHERE grade = $again AND previous_state = 'review') AS lapseCount
-     FROM review_logs WHERE language = $language AND reviewed_at >= $start AND reviewed_at < $end`,
-    { $language: language, $start: span.start, $end: span.end, $again: Grade.Again },
+  spans: TimeSpan[],
+): Promise<Activity[]> {
+  return reader.queryRows<Activity>(
+    `WITH spans AS MATERIALIZED (
+       SELECT key AS span_index, value ->> 'start' AS start, value ->> 'end' AS "end"
+       FROM json_each($spans)
+     )
+     SELECT start, "end", total(review_count) AS reviewCount, total(new_count) AS newCount,
+            total(missed_count) AS missedCount,
+            total(retention_review_count) AS retentionReviewCount, total(lapse_count) AS lapseCount
+     FROM spans LEFT JOIN review_totals
+       ON language = $language AND start_time >= start AND start_time < "end"
+     GROUP BY span_index ORDER BY span_index`,
+    { $language: language, $spans: JSON.stringify(spans) },
   );
 }
 

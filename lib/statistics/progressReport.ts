@@ -1,7 +1,7 @@
 import type { Language } from '@/lib/grammar/categories';
 import type { SqlReader } from '@/services/database';
 
-import { calculateRetention, listTimeSpans, readActivity, type Activity } from './activity';
+import { calculateRetention, listTimeSpans, readActivities, type Activity } from './activity';
 import { readForecast } from './forecast';
 import { readStreak, readStudiedWeekdays } from './streak';
 import { readVocabulary, type Vocabulary } from './vocabulary';
@@ -58,7 +58,7 @@ export async function readPeriodReport(
 ): Promise<PeriodReport> {
   const { spanCount, daysPerSpan } = PERIODS[period];
   const spans = listTimeSpans(now, spanCount, daysPerSpan);
-  const activities = await Promise.all(spans.map((span) => readActivity(reader, language, span)));
+  const activities = await readActivities(reader, language, spans);
   const forecast = await readForecast(reader, language, now);
   return { period, now, activities, retention: calculateRetention(activities), forecast };
 }

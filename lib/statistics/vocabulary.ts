@@ -11,6 +11,10 @@ export interface Vocabulary {
   textCoverage: number;
 }
 
+const LEMMA_KEYS = 'SELECT lemma_key FROM lemmas WHERE language = $language';
+const FIRST_LEMMA_KEY = `${LEMMA_KEYS} ORDER BY frequency_rank LIMIT 1`;
+const LAST_LEMMA_KEY = `${LEMMA_KEYS} ORDER BY frequency_rank DESC LIMIT 1`;
+
 /**
  * Each started lemma contributes its frequency, times the share of its tokens that are its learned
  * forms or its headword. The headword counts because every card of the lemma shows it.
@@ -18,17 +22,13 @@ export interface Vocabulary {
 export function readVocabulary(reader: SqlReader, language: Language): Promise<Vocabulary> {
   return queryAggregate(
     reader,
-    `WITH started_lemmas AS (
-       SELECT lemma_key, sum(learned_count) AS learned_count,
-              sum(learned_basis_points) AS learned_basis_points
-       FROM card_totals WHERE language = ? AND started_count > 0 GROUP BY lemma_key
-     )
-     SELECT total(learned_count) AS learnedFormCount,
-            total(learned_count > 0) AS learnedLemmaCount,
-            total(
-              frequency_per_million / 1e6 * (learned_basis_points + citation_share_basis_points) / 1e4
-            ) AS textCoverage
-     FROM started_lemmas CROSS JOIN lemmas USING (lemma_key)`,
-    [language],
+    `SELECT total(learned_count) AS learnedFormCount,
+            count(*) FILTER (WHERE learned_count > 0) AS learnedLemmaCount,
+            total(frequency_per_million * (learned_basis_points + citation_share_basis_points))
+              / 1e6 / 1e4 AS textCoverage
+     FROM lemma_totals CROSS JOIN lemmas USING (lemma_key)
+     WHERE started_count > 0
+       AND lemma_totals.lemma_key BETWEEN (${FIRST_LEMMA_KEY}) AND (${LAST_LEMMA_KEY})`,
+    { $language: language },
   );
 }

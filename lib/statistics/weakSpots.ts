@@ -1,6 +1,6 @@
 import type { Language } from '@/lib/grammar/categories';
-import type { Features } from '@/lib/grammar/features';
-import { getSlotCode } from '@/lib/grammar/slotCodes';
+import type { FeatureName, Features } from '@/lib/grammar/features';
+import { getSlotCode, parseSlotCode } from '@/lib/grammar/slotCodes';
 import { Grade } from '@/lib/scheduling/card';
 import type { SqlReader } from '@/services/database';
 
@@ -10,9 +10,7 @@ export const MIN_TOPIC_REVIEW_COUNT = 20;
 /** A topic with a lower accuracy is a weak spot. */
 export const WEAK_ACCURACY_LIMIT = 0.9;
 
-type TopicFeature = 'tense' | 'voice' | 'mood' | 'case' | 'number';
-
-const TOPIC_GROUPINGS: TopicFeature[][] = [['tense', 'voice'], ['mood'], ['case', 'number']];
+const TOPIC_GROUPINGS: FeatureName[][] = [['tense', 'voice'], ['mood'], ['case', 'number']];
 
 /** The accuracy on one part of the grammar, such as the aorist passive or the genitive plural. */
 export interface TopicAccuracy {
@@ -21,7 +19,8 @@ export interface TopicAccuracy {
   accuracy: number;
 }
 
-interface SlotTotals extends Record<TopicFeature, string | null> {
+interface ReviewTotals {
+  features: Features;
   reviewCount: number;
   correctCount: number;
 }
@@ -31,33 +30,32 @@ export async function readTopicAccuracies(
   reader: SqlReader,
   language: Language,
 ): Promise<TopicAccuracy[]> {
-  const slotTotals = await reader.queryRows<SlotTotals>(
-    `WITH recent_logs AS (
-       SELECT form_id, grade FROM review_logs
-       WHERE language = $language AND previous_state != 'new'
-       ORDER BY reviewed_at DESC LIMIT $limit
-     ),
-     slot_totals AS (
-       SELECT slot_key, count(*) AS reviewCount, sum(grade != $again) AS correctCount
-       FROM recent_logs CROSS JOIN cards USING (form_id) GROUP BY slot_key
-     )
-     SELECT reviewCount, correctCount, tense, voice, mood, "case", number
-     FROM slot_totals CROSS JOIN slots USING (slot_key)`,
-    { $language: language, $limit: RECENT_REVIEW_LIMIT, $again: Grade.Again },
-  );
+  const slotTotals = await readSlotTotals(reader, language);
   return TOPIC_GROUPINGS.flatMap((featureNames) => groupByTopic(slotTotals, featureNames))
     .filter((topic) => topic.reviewCount >= MIN_TOPIC_REVIEW_COUNT)
     .sort((first, second) => first.accuracy - second.accuracy);
 }
 
-function groupByTopic(slotTotals: SlotTotals[], featureNames: TopicFeature[]): TopicAccuracy[] {
-  const totalsByCode = new Map<
-    string,
-    { features: Features; reviewCount: number; correctCount: number }
-  >();
+async function readSlotTotals(reader: SqlReader, language: Language): Promise<ReviewTotals[]> {
+  const rows = await reader.queryRows<Omit<ReviewTotals, 'features'> & { slotCode: string }>(
+    `WITH recent_logs AS (
+       SELECT form_id, grade FROM review_logs
+       WHERE language = $language AND previous_state != 'new'
+       ORDER BY reviewed_at DESC LIMIT $limit
+     )
+     SELECT substr(form_id, instr(form_id, ':') + 1) AS slotCode,
+            count(*) AS reviewCount, sum(grade != $again) AS correctCount
+     FROM recent_logs GROUP BY slotCode`,
+    { $language: language, $limit: RECENT_REVIEW_LIMIT, $again: Grade.Again },
+  );
+  return rows.map(({ slotCode, ...counts }) => ({ features: parseSlotCode(slotCode), ...counts }));
+}
+
+function groupByTopic(slotTotals: ReviewTotals[], featureNames: FeatureName[]): TopicAccuracy[] {
+  const totalsByCode = new Map<string, ReviewTotals>();
   for (const slot of slotTotals) {
-    if (featureNames.some((name) => slot[name] === null)) continue;
-    const features: Features = Object.fromEntries(featureNames.map((name) => [name, slot[name]]));
+    if (featureNames.some((name) => slot.features[name] === undefined)) continue;
+    const features = Object.fromEntries(featureNames.map((name) => [name, slot.features[name]]));
     const code = getSlotCode(features);
     const totals = totalsByCode.get(code) ?? { features, reviewCount: 0, correctCount: 0 };
     totals.reviewCount += slot.reviewCount;

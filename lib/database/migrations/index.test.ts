@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS } from '.';
 
 // Learners' databases have already run these, so a schema change needs a new migration.
 it.each([[1, '745aa9b5af09ccd0a50293d07336c49f']])(

@@ -1,9 +1,4 @@
-/**
- * Migration `n` (from 1) takes the user database from `user_version` n - 1 to n. A released
- * migration is never edited; a schema change appends one. Times are Unix milliseconds.
- */
-export const MIGRATIONS: readonly string[] = [
-  `
+export const CREATE_INITIAL_SCHEMA = `
   CREATE TABLE cards (
     form_id TEXT PRIMARY KEY,
     state TEXT NOT NULL CHECK (state IN ('new', 'learning', 'review', 'relearning')),
@@ -140,5 +135,4 @@ export const MIGRATIONS: readonly string[] = [
     name TEXT PRIMARY KEY,
     value TEXT NOT NULL
   );
-  `,
-];
+  `;

@@ -21,7 +21,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(lucide-react-native|@shopify/flash-list|'),
+        pattern.replace('(?!(', '(?!(lucide-react-native|'),
       ),
     },
   ],

@@ -22,7 +22,7 @@ export function useUserQuery<Result>(
   const { database, services } = useRuntime();
   return useQuery({
     queryKey: [USER_QUERY_KEY, ...key],
-    queryFn: () => read(database, services.getNow()),
+    queryFn: ({ signal }) => read(createAbortableReader(database, signal), services.getNow()),
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   });
@@ -39,4 +39,14 @@ export function useContentQuery<Result>(
     queryFn: () => read(database),
     placeholderData: keepPreviousData,
   });
+}
+
+/** A read runs several statements. Once a commit has canceled it, the rest would only delay its successor. */
+function createAbortableReader(reader: SqlReader, signal: AbortSignal): SqlReader {
+  return {
+    async queryRows(sql, parameters) {
+      if (signal.aborted) throw new Error('The query was canceled');
+      return reader.queryRows(sql, parameters);
+    },
+  };
 }

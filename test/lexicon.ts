@@ -1,13 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import { advanceTime, launchApp } from './screens';
 import { createTestDevice } from './testDevice';
 
 /** Opens the Lexicon tab in `activeLang` and enters `query`. */
 export async function launchSearch(activeLang, query) {
-  // Views have no size under Jest, and FlashList would render every row to fill its viewport.
-  View.prototype.measureLayout.mockImplementation((_, onMeasure) => onMeasure(0, 0, 390, 100));
   await launchApp(await createTestDevice({ activeLang }), { initialUrl: '/lexicon' });
   fireEvent.changeText(screen.getByRole('searchbox'), query);
   await advanceTime();

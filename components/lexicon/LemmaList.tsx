@@ -1,13 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { ThemedText } from '@/components/ui/ThemedText';
 import { CONTENT_COLUMN, CORNER, GUTTER, SPACE } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
 
-/** One screen of rows. By default FlashList renders and measures two at a time. */
-const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+/** In viewport heights: the visible rows, and two screens above and below them. */
+const RENDER_WINDOW_SIZE = 5;
 
 interface LemmaListProps<Item> {
   /** A new array returns the list to its top. */
@@ -19,40 +18,30 @@ interface LemmaListProps<Item> {
 /** A virtualized list whose rows together look like one panel. */
 export function LemmaList<Item>({ items, renderRow, footnote }: LemmaListProps<Item>): ReactNode {
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [items]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
-      overrideProps={FIRST_RENDER_OPTIONS}
+      windowSize={RENDER_WINDOW_SIZE}
       renderItem={({ item, index }) => (
-        <View style={styles.column}>
-          <View
-            style={[
-              styles.row,
-              index === 0 && styles.firstRow,
-              index === items.length - 1 && styles.lastRow,
-            ]}
-          >
-            {renderRow(item)}
-          </View>
+        <View style={[styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow]}>
+          {renderRow(item)}
         </View>
       )}
       ListFooterComponent={
-        <View style={[styles.column, styles.footer]}>
-          {footnote !== undefined && (
-            <ThemedText variant="caption" color="textSecondary" align="center">
-              {footnote}
-            </ThemedText>
-          )}
-        </View>
+        footnote === undefined ? null : (
+          <ThemedText variant="caption" color="textSecondary" align="center" style={styles.footnote}>
+            {footnote}
+          </ThemedText>
+        )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -61,7 +50,7 @@ export function LemmaList<Item>({ items, renderRow, footnote }: LemmaListProps<I
 }
 
 const useStyles = createStylesHook((colors) => ({
-  column: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER },
+  content: { ...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   row: {
     borderWidth: 1,
     borderTopWidth: 0,
@@ -74,5 +63,5 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: CORNER.panel,
   },
   lastRow: { borderBottomLeftRadius: CORNER.panel, borderBottomRightRadius: CORNER.panel },
-  footer: { paddingVertical: SPACE.sm },
+  footnote: { paddingTop: SPACE.sm },
 }));

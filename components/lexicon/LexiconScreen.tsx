@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useSetting } from '@/hooks/useSettings';
+import { parseRankQuery } from '@/lib/lexicon/rankQuery';
 
 import { RankedLemmas } from './RankedLemmas';
 import { SearchField } from './SearchField';
@@ -10,11 +11,12 @@ import { SearchResults } from './SearchResults';
 export function LexiconScreen(): ReactNode {
   const language = useSetting('activeLang');
   const [query, setQuery] = useState('');
+  const firstRank = query.trim() === '' ? 1 : parseRankQuery(query);
   return (
     <TabScreen title="Lexicon">
       <SearchField query={query} onChange={setQuery} />
-      {query.trim() === '' ? (
-        <RankedLemmas key={language} language={language} />
+      {firstRank !== null ? (
+        <RankedLemmas key={language} language={language} firstIndex={firstRank - 1} />
       ) : (
         <SearchResults language={language} query={query} />
       )}

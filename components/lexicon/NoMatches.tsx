@@ -33,7 +33,7 @@ export function NoMatches({ outcome }: { outcome: SearchOutcome }): ReactNode {
           <StatusMessage
             icon={SearchX}
             title={title}
-            message="Try the first few letters, a spelling such as “logos”, or an English meaning. Accents don't matter."
+            message="Try the first few letters, a spelling such as “logos”, an English meaning or a rank such as 500. Accents don't matter."
           />
         )}
       </View>

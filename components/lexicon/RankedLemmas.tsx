@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { QueryView } from '@/components/ui/QueryView';
@@ -17,16 +17,21 @@ import { LemmaRow } from './LemmaRow';
 const PAGE_CACHE_DURATION_MS = 1000;
 const TYPICAL_ROW_HEIGHT = 66;
 
-/** Every lemma of `language` in rank order. The list holds only indices; each row reads its page. */
-export function RankedLemmas({ language }: { language: Language }): ReactNode {
+interface RankedLemmasProps {
+  language: Language;
+  firstIndex: number;
+}
+
+/** The lemmas of `language` in rank order. The list holds only indices; each row reads its page. */
+export function RankedLemmas({ language, firstIndex }: RankedLemmasProps): ReactNode {
   // Queries run in order, so the first page has arrived by the time that the count shows the list.
-  useLemmaPage(language, 0);
+  useLemmaPage(language, firstIndex);
   const countQuery = useContentQuery(['lemmaCount', language], (reader) =>
     countLemmas(reader, language),
   );
   const indices = useMemo(
-    () => Array.from({ length: countQuery.data ?? 0 }, (_, index) => index),
-    [countQuery.data],
+    () => Array.from({ length: (countQuery.data ?? 0) - firstIndex }, (_, offset) => firstIndex + offset),
+    [countQuery.data, firstIndex],
   );
   return (
     <QueryView query={countQuery}>
@@ -40,9 +45,9 @@ export function RankedLemmas({ language }: { language: Language }): ReactNode {
   );
 }
 
-function RankedLemmaRow({ language, index }: { language: Language; index: number }): ReactNode {
+const RankedLemmaRow = memo(function RankedLemmaRow({ language, index }: { language: Language; index: number }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const pageQuery = useLemmaPage(language, Math.floor(index / LEMMA_PAGE_SIZE));
+  const pageQuery = useLemmaPage(language, index);
   const lemma = pageQuery.data?.[index % LEMMA_PAGE_SIZE];
   if (lemma) return <LemmaRow lemma={lemma} />;
   if (!pageQuery.isError) return <View style={{ height: TYPICAL_ROW_HEIGHT * fontScale }} />;
@@ -54,10 +59,11 @@ function RankedLemmaRow({ language, index }: { language: Language; index: number
       onPress={() => void pageQuery.refetch()}
     />
   );
-}
+});
 
-/** Unlike `useContentQuery`, this never keeps a previous result: a recycled row would show it. */
-function useLemmaPage(language: Language, pageIndex: number): UseQueryResult<Lemma[]> {
+/** Reads the page that contains `index`. Unlike `useContentQuery`, it never returns a previous page. */
+function useLemmaPage(language: Language, index: number): UseQueryResult<Lemma[]> {
+  const pageIndex = Math.floor(index / LEMMA_PAGE_SIZE);
   const { database } = useRuntime();
   return useQuery({
     queryKey: ['lemmaPage', language, pageIndex],

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { saveReview, undoReview, type SavedReview } from '@/lib/cards/reviews';
 import type { SessionReview } from '@/lib/cards/sessionSummary';
 import { readStudyCard, type StudyCard } from '@/lib/cards/studyCard';
+import { readIsSuspended } from '@/lib/cards/suspensions';
 import type { CardQueue, QueueCounts } from '@/lib/queue/cardQueue';
 import type { Grade } from '@/lib/scheduling/card';
 
@@ -30,6 +31,8 @@ export interface SessionState {
   loadNextCard: () => Promise<void>;
   submitGrade: (grade: Grade, typed: string | null) => Promise<void>;
   undoLastGrade: () => Promise<void>;
+  /** Moves on without a grade if the displayed card's lemma has been suspended. */
+  skipSuspendedCard: () => Promise<void>;
 }
 
 export function createSessionStore(runtime: AppRuntime, queue: CardQueue): StoreApi<SessionState> {
@@ -100,6 +103,11 @@ export function createSessionStore(runtime: AppRuntime, queue: CardQueue): Store
       await showCard(reviews.slice(0, -1), lastReview.form.id);
     }
 
+    async function replaceSuspendedCard(): Promise<void> {
+      const { turn, reviews } = get();
+      if (turn && (await readIsSuspended(database, turn.lemma.id))) await showCard(reviews);
+    }
+
     return {
       turn: null,
       isComplete: false,
@@ -108,6 +116,7 @@ export function createSessionStore(runtime: AppRuntime, queue: CardQueue): Store
       loadNextCard: () => runOperation('load', () => showCard(get().reviews)),
       submitGrade: (grade, typed) => runOperation('grade', () => saveGrade(grade, typed)),
       undoLastGrade: () => runOperation('undo', revertLastGrade),
+      skipSuspendedCard: () => runOperation('load', replaceSuspendedCard),
     };
   });
 }

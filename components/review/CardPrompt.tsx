@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GreekText } from '@/components/ui/GreekText';
@@ -16,7 +16,10 @@ interface CardPromptProps {
   isCompact: boolean;
 }
 
-export function CardPrompt({ studyCard: { lemma, form }, isCompact }: CardPromptProps): ReactNode {
+export const CardPrompt = memo(function CardPrompt({
+  studyCard: { lemma, form },
+  isCompact,
+}: CardPromptProps): ReactNode {
   const headwordVariant = isCompact ? 'title' : 'prompt';
   const headwordStyle = useFittedGreekStyle(lemma.headword, headwordVariant, CARD_TEXT_INSET);
   const asksForMeaning = isUninflected(form);
@@ -56,4 +59,4 @@ export function CardPrompt({ studyCard: { lemma, form }, isCompact }: CardPrompt
       )}
     </View>
   );
-}
+});

@@ -197,3 +197,25 @@ describe('the end screen', () => {
     expect(screen).toHavePathnameWithParams('/grid/el-grafo?marked=aor.ind.act.3.pl');
   });
 });
+
+describe('after a visit to the entry of the displayed word', () => {
+  it('keeps the revealed card', async () => {
+    await startSession(VERB_FORM_ID);
+    await pressButton('Show answer');
+    await pressButton('Entry');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('έγραψαν')).toBeOnTheScreen();
+  });
+
+  it('skips the card if the word was suspended there', async () => {
+    await startSession(VERB_FORM_ID);
+    await pressButton('Entry');
+    await pressButton('Suspend cards');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Nothing to study')).toBeOnTheScreen();
+  });
+});

@@ -1,19 +1,14 @@
-import { useRouter } from 'expo-router';
-import Table from 'lucide-react-native/icons/table';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { getGridRoute } from '@/components/grid/gridRoute';
-import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Panel } from '@/components/ui/Panel';
-import { ThemedText } from '@/components/ui/ThemedText';
 import { CONTENT_COLUMN, CORNER, GUTTER, SPACE } from '@/constants/layout';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { StudyCard } from '@/lib/cards/studyCard';
-import { DECK_LABELS } from '@/lib/grammar/labels';
 
+import { CardHeader } from './CardHeader';
 import { CardPrompt } from './CardPrompt';
 
 /** The answer area's share of the window height. It is reserved, so that a reveal does not move the prompt. */
@@ -28,12 +23,10 @@ interface ReviewCardProps {
 }
 
 export function ReviewCard({ studyCard, isRevealed, onTap, children }: ReviewCardProps): ReactNode {
-  const router = useRouter();
   const { height } = useWindowDimensions();
   const isCompact = useIsShortWindow();
   const scrollRef = useRef<ScrollView>(null);
   const [answerOffset, setAnswerOffset] = useState(0);
-  const { form } = studyCard;
   const tapGesture = Gesture.Tap()
     .withTestId('cardTap')
     .enabled(onTap !== undefined)
@@ -48,17 +41,7 @@ export function ReviewCard({ studyCard, isRevealed, onTap, children }: ReviewCar
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Panel style={styles.card}>
-        <View style={styles.header}>
-          <ThemedText variant="caption" color="textSecondary">
-            {DECK_LABELS[form.deck]}
-          </ThemedText>
-          <Button
-            variant="text"
-            icon={Table}
-            label="Grid"
-            onPress={() => router.navigate(getGridRoute(form.lemmaId, [form.id]))}
-          />
-        </View>
+        <CardHeader form={studyCard.form} />
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="always"
@@ -96,13 +79,6 @@ const styles = StyleSheet.create({
   container: { ...CONTENT_COLUMN, flex: 1, padding: GUTTER, paddingTop: SPACE.xs },
   compactContainer: { paddingTop: 0, paddingBottom: SPACE.sm },
   card: { flex: 1, borderRadius: CORNER.reviewCard },
-  header: {
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   fill: { flexGrow: 1 },
   faces: { flexGrow: 1, paddingHorizontal: SPACE.lg },
   prompt: { flexGrow: 1, paddingBottom: SPACE.lg, justifyContent: 'center' },

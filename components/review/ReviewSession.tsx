@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -31,7 +32,8 @@ export function ReviewSession({ createQueue }: ReviewSessionProps): ReactNode {
   const [{ activeLang: language, mode }] = useState(runtime.settingsStore.getState().settings);
   const [store] = useState(() => createSessionStore(runtime, createQueue(language)));
   const session = useStore(store);
-  const { turn, isComplete, reviews, failure, loadNextCard, submitGrade } = session;
+  const { turn, isComplete, reviews, failure, loadNextCard, submitGrade, skipSuspendedCard } =
+    session;
   const guardTap = useDoubleTapGuard();
   const goBack = useGoBack();
   const { bottom } = useSafeAreaInsets();
@@ -39,6 +41,8 @@ export function ReviewSession({ createQueue }: ReviewSessionProps): ReactNode {
   useEffect(() => {
     void loadNextCard();
   }, [loadNextCard]);
+  // The learner can suspend the word on its entry, which opens above the session.
+  useFocusEffect(useCallback(() => void skipSuspendedCard(), [skipSuspendedCard]));
 
   function renderBody(): ReactNode {
     if (turn && mode === 'type' && !isUninflected(turn.form)) {

@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '@/lib/database/database';
+import { queryJsonArray } from '@/lib/database/queryAggregate';
 import { enqueueRecord } from '@/lib/sync/outbox';
 import { getNextUpdatedAt } from '@/lib/sync/timestamps';
 import type { SqlReader } from '@/services/database';
@@ -23,6 +24,19 @@ export async function readSuspension(
     [lemmaId],
   );
   return row ? { lemmaId, isSuspended: row.is_suspended === 1, updatedAt: row.updated_at } : null;
+}
+
+export async function readSuspendedLemmaIds(reader: SqlReader): Promise<Set<string>> {
+  return new Set(
+    await queryJsonArray<string>(
+      reader,
+      'SELECT json_group_array(lemma_id) FROM suspensions WHERE is_suspended',
+    ),
+  );
+}
+
+export async function readIsSuspended(reader: SqlReader, lemmaId: string): Promise<boolean> {
+  return (await readSuspension(reader, lemmaId))?.isSuspended ?? false;
 }
 
 /** Stores `suspension` unchanged, without queueing it for sync. */

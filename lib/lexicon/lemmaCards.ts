@@ -1,5 +1,5 @@
 import { CARD_COLUMNS } from '@/lib/cards/cardTable';
-import { readSuspension } from '@/lib/cards/suspensions';
+import { readIsSuspended } from '@/lib/cards/suspensions';
 import type { Card, CardState } from '@/lib/scheduling/card';
 import type { SqlReader } from '@/services/database';
 
@@ -68,8 +68,4 @@ function countStages(rows: StateCountRow[]): StageCounts {
     counts.total += formCount;
   }
   return counts;
-}
-
-async function readIsSuspended(reader: SqlReader, lemmaId: string): Promise<boolean> {
-  return (await readSuspension(reader, lemmaId))?.isSuspended ?? false;
 }

@@ -1,3 +1,5 @@
+import { readSuspendedLemmaIds } from '@/lib/cards/suspensions';
+import { queryJsonArray } from '@/lib/database/queryAggregate';
 import type { Language } from '@/lib/grammar/categories';
 import { parseFormId } from '@/lib/grammar/slotCodes';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
@@ -64,14 +66,15 @@ function chooseNextFormId(
 
 /** Removes the forms that have been started or suspended since `formIds` was planned. */
 async function filterStillNew(reader: SqlReader, formIds: string[]): Promise<string[]> {
-  const excludedRows = await reader.queryRows<{ id: string }>(
-    `SELECT form_id AS id FROM cards
-     WHERE form_id IN (SELECT value FROM json_each(?)) AND state != 'new'
-     UNION ALL SELECT lemma_id FROM suspensions WHERE is_suspended`,
+  const startedFormIds = await queryJsonArray<string>(
+    reader,
+    `SELECT json_group_array(form_id) FROM json_each(?) CROSS JOIN cards ON form_id = value
+     WHERE state != 'new'`,
     [JSON.stringify(formIds)],
   );
-  const excludedIds = new Set(excludedRows.map((row) => row.id));
+  const suspendedLemmaIds = await readSuspendedLemmaIds(reader);
   return formIds.filter(
-    (formId) => !excludedIds.has(formId) && !excludedIds.has(parseFormId(formId).lemmaId),
+    (formId) =>
+      !startedFormIds.includes(formId) && !suspendedLemmaIds.has(parseFormId(formId).lemmaId),
   );
 }

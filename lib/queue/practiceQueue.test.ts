@@ -50,6 +50,16 @@ it('skips a suspended lemma', async () => {
   expect((await readHead(device)).formId).toBe('el-thalassa:gen.pl');
 });
 
+it('drops a lemma that is suspended during the session', async () => {
+  const { database } = await createDeviceWithCards();
+  const queue = createPracticeQueue(database, 'modern', { number: 'plural' });
+  await queue.readHead(NOON, []);
+
+  await saveSuspension(database, { lemmaId: 'el-kalos', isSuspended: true }, NOON);
+
+  expect((await queue.readHead(NOON, [])).formId).toBe('el-thalassa:gen.pl');
+});
+
 it('ignores the deck filters', async () => {
   const device = await createDeviceWithCards();
   await disableAllDecks(device, 'modern');

@@ -1,6 +1,7 @@
-import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
+import { readSuspendedLemmaIds, SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
 import type { Language } from '@/lib/grammar/categories';
 import { FEATURE_NAMES, type Features } from '@/lib/grammar/features';
+import { parseFormId } from '@/lib/grammar/slotCodes';
 import type { CardState } from '@/lib/scheduling/card';
 import type { SqlReader } from '@/services/database';
 
@@ -30,7 +31,11 @@ export function createPracticeQueue(
 
   async function readHead(now: Date, gradedFormIds: string[]): Promise<QueueHead> {
     practiceCards ??= await readPracticeCards(reader, language, features, now);
-    const remainingCards = practiceCards.filter((card) => !gradedFormIds.includes(card.formId));
+    const suspendedLemmaIds = await readSuspendedLemmaIds(reader);
+    const remainingCards = practiceCards.filter(
+      ({ formId }) =>
+        !gradedFormIds.includes(formId) && !suspendedLemmaIds.has(parseFormId(formId).lemmaId),
+    );
     const counts: QueueCounts = { new: 0, learning: 0, due: 0 };
     for (const card of remainingCards) counts[QUEUE_KIND_BY_STATE[card.state]] += 1;
     return { formId: remainingCards[0]?.formId ?? null, counts };

@@ -28,3 +28,5 @@ export const GREEK_STYLES = {
 
 /** The limits of Dynamic Type: for content, and for bars whose items must stay on one line. */
 export const MAX_FONT_SCALE = { content: 2, bar: 1.3 } as const;
+
+export const NO_BREAK_SPACE = '\u00A0';

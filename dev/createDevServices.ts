@@ -43,6 +43,7 @@ export async function createDevServices(scenario: Scenario): Promise<Services> {
     getNow: () => addHours(new Date(), scenario.clockOffsetHours ?? 0),
     createUuid: () => crypto.randomUUID(),
     playHaptic: () => undefined,
+    moveScreenReaderFocus: () => undefined,
     confirmDestructiveAction: async ({ title, message }) => confirm(`${title}\n\n${message}`),
   };
 

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 import type { AudioPlayer, SpeechSynthesizer } from './audio';
 import type { SqlConnection } from './database';
@@ -32,6 +33,7 @@ export interface Services {
   getNow: () => Date;
   createUuid: () => string;
   playHaptic: () => void;
+  moveScreenReaderFocus: (view: View) => void;
   /** Shows a system alert. Resolves to true if the learner confirms. */
   confirmDestructiveAction: (prompt: DestructivePrompt) => Promise<boolean>;
 }

@@ -31,6 +31,7 @@ export async function createTestServices() {
     getNow: () => new Date(),
     createUuid: () => randomUUID(),
     playHaptic: jest.fn(),
+    moveScreenReaderFocus: jest.fn(),
     confirmDestructiveAction: jest.fn(async () => true),
   };
 }

@@ -2,6 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, launchApp } from './screens';
 import { createTestDevice } from './testDevice';
+import { listSpokenElements } from './voiceOver';
+
+const CELL_DESCRIPTION_PATTERN = /, (new|learning|learned)(, marked)?$/;
 
 /** Opens the Lexicon tab in `activeLang` and enters `query`. */
 export async function launchSearch(activeLang, query) {
@@ -10,7 +13,12 @@ export async function launchSearch(activeLang, query) {
   await advanceTime();
 }
 
-/** Returns the VoiceOver labels of the grid's rendered cells that match `pattern`. */
+/** Returns "form, parse, stage" for each rendered cell of the grid, if it matches `pattern`. */
 export function listCellLabels(pattern) {
-  return screen.getAllByLabelText(pattern).map((cell) => cell.props.accessibilityLabel);
+  const labels = listSpokenElements().map((element) => element.label);
+  return labels
+    .flatMap((label, index) =>
+      CELL_DESCRIPTION_PATTERN.test(label) ? `${labels[index + 1]}, ${label}` : [],
+    )
+    .filter((label) => pattern.test(label));
 }

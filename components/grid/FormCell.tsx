@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FormText } from '@/components/ui/FormText';
+import { GreekButtonLabel, UNGROUPED_PROPS } from '@/components/ui/GreekButtonLabel';
 import { Touchable } from '@/components/ui/Touchable';
 import { CORNER } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
@@ -31,19 +32,17 @@ export const FormCell = memo(function FormCell({
   onSelect,
 }: FormCellProps): ReactNode {
   const styles = useStyles();
-  const label = `${form.text}, ${describeFeatures(form.features)}, ${stage}`;
+  const description = `${describeFeatures(form.features)}, ${stage}${isMarked ? ', marked' : ''}`;
+  const selectForm = (): void => onSelect(form);
   return (
-    <Touchable
-      aria-label={isMarked ? `${label}, marked` : label}
-      aria-selected={isSelected}
-      style={[styles.cell, { width }]}
-      onPress={() => onSelect(form)}
-    >
+    <Touchable {...UNGROUPED_PROPS} style={[styles.cell, { width }]} onPress={selectForm}>
       {(isMarked || isSelected) && (
         <View style={[styles.outline, isMarked && styles.marked, isSelected && styles.selected]} />
       )}
-      <StageMark stage={stage} />
-      <FormText form={form} variant="grid" />
+      <StageMark stage={stage} label={description} />
+      <GreekButtonLabel aria-label={form.text} aria-selected={isSelected} onPress={selectForm}>
+        <FormText form={form} variant="grid" />
+      </GreekButtonLabel>
     </Touchable>
   );
 });

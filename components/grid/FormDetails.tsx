@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FormText } from '@/components/ui/FormText';
-import { GreekText } from '@/components/ui/GreekText';
+import { MixedText } from '@/components/ui/MixedText';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useFittedGreekStyle } from '@/components/ui/useFittedGreekStyle';
 import { QUEUE_COLORS, type ColorName } from '@/constants/colors';
@@ -53,9 +53,11 @@ export function FormDetails({ form, card, isSuspended, now }: FormDetailsProps):
       </View>
       <ThemedText>“{getFormGloss(form)}”</ThemedText>
       {form.alternatives.length > 0 && (
-        <ThemedText color="textSecondary">
-          Also <GreekText>{form.alternatives.join(', ')}</GreekText>
-        </ThemedText>
+        <MixedText
+          text={`Also ${form.alternatives.join(', ')}`}
+          color="textSecondary"
+          greekProps={{ color: 'textPrimary' }}
+        />
       )}
       <ThemedText variant="caption" color="textSecondary">
         {capitalizeText(describeFeatures(form.features))}

@@ -32,7 +32,7 @@ describe('a cell', () => {
     await gradeForm(device, 'el-grafo:pres.ind.act.3.pl', Grade.Good);
     await openGrid('el-grafo');
 
-    fireEvent.press(screen.getByLabelText(/^γράφουν, present indicative/));
+    await pressButton('γράφουν');
 
     expect(screen.getByText('“they write”')).toBeOnTheScreen();
     expect(screen.getByText('Also γράφουνε')).toBeOnTheScreen();
@@ -44,8 +44,8 @@ describe('a long grid', () => {
   it('does not render distant tables', async () => {
     await openGrid('grc-luo');
 
-    expect(screen.getByLabelText(/^λύομεν,/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^λελύκαμεν,/)).toBeNull();
+    expect(screen.getByLabelText('λύομεν')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('λελύκαμεν')).toBeNull();
   });
 
   it('jumps to the tense of a chip', async () => {
@@ -53,7 +53,7 @@ describe('a long grid', () => {
 
     await pressControl('radio', 'Perfect');
 
-    expect(screen.getByLabelText(/^λελύκαμεν,/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('λελύκαμεν')).toBeOnTheScreen();
   });
 
   it('follows the scroll position with its chips', async () => {
@@ -70,7 +70,7 @@ describe('a long grid', () => {
   it('opens at the marked cell, and selects it', async () => {
     await openGrid('grc-luo?marked=perf.ind.act.1.pl');
 
-    expect(screen.getByLabelText(/^λελύκαμεν,.*marked$/)).toBeSelected();
+    expect(screen.getByLabelText('λελύκαμεν')).toBeSelected();
   });
 
   it('steps to the next marked cell', async () => {
@@ -101,12 +101,20 @@ describe('the grid screen', () => {
     expect(screen.getByText('Word not found')).toBeOnTheScreen();
   });
 
+  it('marks the form of the review card that opened it', async () => {
+    await launchApp(device);
+    await pressButton('Start');
+
+    await pressButton('Grid');
+
+    expect(listCellLabels(/marked$/)).toHaveLength(1);
+  });
+
   it('returns to the same revealed review card', async () => {
     await launchApp(device);
     await pressButton('Start');
     await pressButton('Show answer');
     await pressButton(/grid/i);
-    expect(listCellLabels(/marked$/)).toHaveLength(1);
 
     await pressButton('Back');
 

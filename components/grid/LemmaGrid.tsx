@@ -1,7 +1,6 @@
 import Equal from 'lucide-react-native/icons/equal';
 import { useState, type ReactNode } from 'react';
 
-import { GreekText } from '@/components/ui/GreekText';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { ScrollColumn } from '@/components/ui/ScrollColumn';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -72,12 +71,7 @@ export function LemmaGrid({
           <StatusMessage
             icon={Equal}
             title="One form only"
-            message={
-              <>
-                <GreekText>{lemma.headword}</GreekText> has no endings to learn, so its card asks
-                for its meaning.
-              </>
-            }
+            message={`${lemma.headword} has no endings to learn, so its card asks for its meaning.`}
           />
         </ScrollColumn>
       )}

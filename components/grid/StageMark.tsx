@@ -6,11 +6,21 @@ import type { LearningStage } from '@/lib/lexicon/lemmaCards';
 
 import { STAGE_MARK_SIZE } from './gridLayout';
 
+interface StageMarkProps {
+  stage: LearningStage;
+  /** Read by VoiceOver, which skips a mark without one. */
+  label?: string;
+}
+
 /** An empty, half-filled or filled circle, so that the stage does not depend on color alone. */
-export function StageMark({ stage }: { stage: LearningStage }): ReactNode {
+export function StageMark({ stage, label }: StageMarkProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.circle, styles[stage]]}>
+    <View
+      accessible={label !== undefined}
+      aria-label={label}
+      style={[styles.circle, styles[stage]]}
+    >
       {stage === 'learning' && <View style={styles.half} />}
     </View>
   );

@@ -7,6 +7,7 @@ import { CORNER, SPACE } from '@/constants/layout';
 import { INACTIVE_OPACITY, PRESSED_OPACITY, PRESSED_SCALE } from '@/constants/motion';
 import { useColors } from '@/contexts/ThemeContext';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { containsGreek } from '@/lib/text/scripts';
 
 const KEY_HEIGHT = { regular: 44, short: 40 };
 
@@ -46,6 +47,7 @@ export function Key({
       accessible
       accessibilityRole="button"
       accessibilityLabel={label}
+      accessibilityLanguage={containsGreek(label) ? 'el' : undefined}
       accessibilityState={{ disabled, selected: isSelected }}
       exclusive={false}
       enabled={!disabled}

@@ -5,14 +5,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
+import { MixedText } from '@/components/ui/MixedText';
 import { Row } from '@/components/ui/Row';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { SPACE } from '@/constants/layout';
 import type { Definition } from '@/lib/lexicon/definitions';
 import { numberSenses, selectPreviewSenses } from '@/lib/lexicon/senseOutline';
+import { containsGreek } from '@/lib/text/scripts';
 
 import { EntryPanel } from './EntryPanel';
-import { MixedText } from './MixedText';
 
 export function DefinitionsPanel({ definitions }: { definitions: Definition[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -39,7 +40,11 @@ export function DefinitionsPanel({ definitions }: { definitions: Definition[] })
       footer={previewSenses.length < senses.length && toggleRow}
     >
       {(isExpanded ? senses : previewSenses).map(({ level, marker, text }, index) => (
-        <View key={index} accessible style={[styles.sense, level === 2 && styles.subsense]}>
+        <View
+          key={index}
+          accessible={!containsGreek(text)}
+          style={[styles.sense, level === 2 && styles.subsense]}
+        >
           {senses.length > 1 && (
             <ThemedText
               variant={level === 1 ? 'bodyEmphasis' : 'body'}
@@ -49,7 +54,9 @@ export function DefinitionsPanel({ definitions }: { definitions: Definition[] })
               {marker}
             </ThemedText>
           )}
-          <MixedText text={text} style={styles.text} />
+          <View style={styles.text}>
+            <MixedText text={text} />
+          </View>
         </View>
       ))}
     </EntryPanel>

@@ -3,8 +3,9 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
+import { GreekRow } from '@/components/ui/GreekRow';
 import { GreekText } from '@/components/ui/GreekText';
-import { Row } from '@/components/ui/Row';
+import { SpokenRuns } from '@/components/ui/SpokenRuns';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { GREEK_STYLES } from '@/constants/typography';
 import { LANGUAGE_LABELS } from '@/lib/grammar/labels';
@@ -18,6 +19,8 @@ import {
 import { EntryPanel } from './EntryPanel';
 import { getLemmaRoute } from './lemmaRoute';
 
+const LINK_PROPS = { weight: 'semibold', color: 'accent' } as const;
+
 interface EtymologyPanelProps {
   etymology: Etymology | null;
   counterparts: Counterpart[];
@@ -29,8 +32,8 @@ export function EtymologyPanel({ etymology, counterparts }: EtymologyPanelProps)
   const counterpartRows = counterparts.map(({ lemmaId, language, headword, gloss }) => (
     <Fragment key={lemmaId}>
       <Divider />
-      <Row
-        title={<GreekText variant="list">{headword}</GreekText>}
+      <GreekRow
+        title={headword}
         subtitle={`In ${LANGUAGE_LABELS[language].full} · “${gloss}”`}
         onPress={() => router.push(getLemmaRoute(lemmaId))}
       />
@@ -41,36 +44,34 @@ export function EtymologyPanel({ etymology, counterparts }: EtymologyPanelProps)
       {segments.length === 0 ? (
         <ThemedText color="textSecondary">No etymology is recorded for this word.</ThemedText>
       ) : (
-        <ThemedText style={styles.sentence}>
-          {segments.map((segment, index) => (
-            <SegmentText key={index} segment={segment} />
-          ))}
-        </ThemedText>
+        <EtymologyText segments={segments} />
       )}
     </EntryPanel>
   );
 }
 
-function SegmentText({ segment }: { segment: EtymologySegment }): ReactNode {
+function EtymologyText({ segments }: { segments: EtymologySegment[] }): ReactNode {
   const router = useRouter();
-  switch (segment.kind) {
-    case 'text':
-      return segment.text;
-    case 'word':
-      return <GreekText variant="grid">{segment.text}</GreekText>;
-    case 'link':
-      return (
-        <GreekText
-          role="link"
-          variant="grid"
-          weight="semibold"
-          color="accent"
-          onPress={() => router.push(getLemmaRoute(segment.lemmaId))}
-        >
-          {segment.text}
-        </GreekText>
-      );
-  }
+  const runs = segments.map((segment) => ({
+    ...segment,
+    onPress:
+      segment.kind === 'link' ? () => router.push(getLemmaRoute(segment.lemmaId)) : undefined,
+  }));
+  return (
+    <SpokenRuns runs={runs}>
+      <ThemedText accessible={false} style={styles.sentence}>
+        {runs.map(({ kind, text, onPress }, index) =>
+          kind === 'text' ? (
+            text
+          ) : (
+            <GreekText key={index} variant="grid" {...(onPress && LINK_PROPS)} onPress={onPress}>
+              {text}
+            </GreekText>
+          ),
+        )}
+      </ThemedText>
+    </SpokenRuns>
+  );
 }
 
 const styles = StyleSheet.create({ sentence: { lineHeight: GREEK_STYLES.grid.lineHeight } });

@@ -30,13 +30,24 @@ export function LemmaList<Item>({ items, renderRow, footnote }: LemmaListProps<I
       data={items}
       windowSize={RENDER_WINDOW_SIZE}
       renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow]}>
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.firstRow,
+            index === items.length - 1 && styles.lastRow,
+          ]}
+        >
           {renderRow(item)}
         </View>
       )}
       ListFooterComponent={
         footnote === undefined ? null : (
-          <ThemedText variant="caption" color="textSecondary" align="center" style={styles.footnote}>
+          <ThemedText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            style={styles.footnote}
+          >
             {footnote}
           </ThemedText>
         )

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { GreekButtonLabel, UNGROUPED_PROPS } from '@/components/ui/GreekButtonLabel';
 import { GreekText } from '@/components/ui/GreekText';
 import { Row } from '@/components/ui/Row';
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -30,6 +31,8 @@ interface LemmaRowProps {
 export function LemmaRow({ lemma, query = '', markedFormIds, details }: LemmaRowProps): ReactNode {
   const router = useRouter();
   const headwordStyle = useFittedGreekStyle(lemma.headword, 'list', HEADWORD_INSET);
+  const wordClass = describeWordClass(lemma);
+  const rank = formatInteger(lemma.frequencyRank);
 
   function openEntry(): void {
     Keyboard.dismiss();
@@ -38,24 +41,41 @@ export function LemmaRow({ lemma, query = '', markedFormIds, details }: LemmaRow
 
   return (
     <Row
+      {...UNGROUPED_PROPS}
       title={
         <View style={styles.labels}>
           <View style={styles.headline}>
-            <GreekText variant="list" style={headwordStyle}>
-              <HighlightedText text={lemma.headword} query={query} />
-            </GreekText>
-            <ThemedText style={styles.gloss}>{lemma.gloss}</ThemedText>
+            <GreekButtonLabel
+              aria-label={lemma.headword}
+              onPress={openEntry}
+              style={styles.shrinking}
+            >
+              <GreekText variant="list" style={headwordStyle}>
+                <HighlightedText text={lemma.headword} query={query} />
+              </GreekText>
+            </GreekButtonLabel>
+            <ThemedText
+              aria-label={`${lemma.gloss}, ${wordClass}, rank ${rank}`}
+              style={styles.shrinking}
+            >
+              {lemma.gloss}
+            </ThemedText>
           </View>
           {details ?? (
-            <ThemedText variant="caption" color="textSecondary">
-              {describeWordClass(lemma)}
+            <ThemedText accessible={false} variant="caption" color="textSecondary">
+              {wordClass}
             </ThemedText>
           )}
         </View>
       }
       trailing={
-        <ThemedText variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
-          #{formatInteger(lemma.frequencyRank)}
+        <ThemedText
+          accessible={false}
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+        >
+          #{rank}
         </ThemedText>
       }
       onPress={openEntry}
@@ -66,5 +86,5 @@ export function LemmaRow({ lemma, query = '', markedFormIds, details }: LemmaRow
 const styles = StyleSheet.create({
   labels: { paddingBottom: 2 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
-  gloss: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createMemoryFileReader } from '@/dev/fakes/memoryFileStorage';
 import { Grade } from '@/lib/scheduling/card';
 import { readNewFormIds } from '@/test/queue';
-import { advanceTime, launchApp, pressButton, pressControl } from '@/test/screens';
+import { advanceTime, launchApp, pressButton } from '@/test/screens';
 import { createTestDevice, gradeForms } from '@/test/testDevice';
+import { activateControl } from '@/test/voiceOver';
 
 let device;
 
@@ -91,7 +92,15 @@ describe('etymology', () => {
   it('links a source word to its entry', async () => {
     const app = await openEntry('el-grafo');
 
-    await pressControl('link', 'γράφω');
+    fireEvent.press(within(screen.getByText(/^Inherited from/)).getByText('γράφω'));
+
+    expect(app.getPathname()).toBe('/lemma/grc-grapho');
+  });
+
+  it('offers that link to VoiceOver', async () => {
+    const app = await openEntry('el-grafo');
+
+    await activateControl('link', 'γράφω');
 
     expect(app.getPathname()).toBe('/lemma/grc-grapho');
   });
@@ -99,10 +108,10 @@ describe('etymology', () => {
   it.each([
     ['el-logos', /^In Ancient Greek/, '/lemma/grc-logos'],
     ['grc-logos', /^In Modern Greek/, '/lemma/el-logos'],
-  ])('links %s to the same word in the other language', async (lemmaId, name, expectedPath) => {
+  ])('links %s to the same word in the other language', async (lemmaId, subtitle, expectedPath) => {
     const app = await openEntry(lemmaId);
 
-    await pressButton(name);
+    fireEvent.press(screen.getByText(subtitle));
 
     expect(app.getPathname()).toBe(expectedPath);
   });

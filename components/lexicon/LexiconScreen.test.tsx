@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { launchSearch } from '@/test/lexicon';
 import { pressButton, pressControl } from '@/test/screens';
 
-function getFirstRow() {
-  return screen.getAllByRole('button', { name: /^#\d/ })[0];
+function getFirstHeadword() {
+  return screen.getAllByRole('button', { name: /^\p{Script=Greek}/u })[0];
 }
 
 describe('the ranked list', () => {
@@ -13,7 +13,7 @@ describe('the ranked list', () => {
 
     await pressControl('radio', 'Ancient');
 
-    expect(getFirstRow()).toHaveTextContent(/^ὁ.*#1$/);
+    expect(getFirstHeadword()).toHaveTextContent('ὁ');
   });
 
   it('returns when the search is cleared', async () => {
@@ -21,23 +21,29 @@ describe('the ranked list', () => {
 
     await pressButton('Clear search');
 
-    expect(getFirstRow()).toHaveTextContent(/#1$/);
+    expect(getFirstHeadword()).toHaveTextContent('ὁ');
+  });
+
+  it('starts at a typed rank', async () => {
+    await launchSearch('ancient', '#12');
+
+    expect(screen.getAllByText(/^#\d/)[0]).toHaveTextContent('#12');
   });
 });
 
 describe('search', () => {
   it.each([
-    ['θεοσ', /^θεός/],
-    ['ΘΕΟΣ', /^θεός/],
-    ['θεὸς', /^θεός/],
-    [' θεός, ', /^θεός/],
-    ['ηνεγκον', /^φέρω/],
-    ['logos', /^λόγος/],
-    ['word', /^λόγος/],
+    ['θεοσ', 'θεός'],
+    ['ΘΕΟΣ', 'θεός'],
+    ['θεὸς', 'θεός'],
+    [' θεός, ', 'θεός'],
+    ['ηνεγκον', 'φέρω'],
+    ['logos', 'λόγος'],
+    ['word', 'λόγος'],
   ])('shows for "%s" the lemma %s first', async (query, expectedText) => {
     await launchSearch('ancient', query);
 
-    expect(getFirstRow()).toHaveTextContent(expectedText);
+    expect(getFirstHeadword()).toHaveTextContent(expectedText);
   });
 
   it('shows each form through which a lemma matched', async () => {
@@ -67,6 +73,6 @@ describe('search', () => {
 
     await pressButton('Switch to Ancient');
 
-    expect(getFirstRow()).toHaveTextContent(/^φέρω/);
+    expect(getFirstHeadword()).toHaveTextContent('φέρω');
   });
 });

@@ -30,7 +30,11 @@ export function RankedLemmas({ language, firstIndex }: RankedLemmasProps): React
     countLemmas(reader, language),
   );
   const indices = useMemo(
-    () => Array.from({ length: (countQuery.data ?? 0) - firstIndex }, (_, offset) => firstIndex + offset),
+    () =>
+      Array.from(
+        { length: (countQuery.data ?? 0) - firstIndex },
+        (_, offset) => firstIndex + offset,
+      ),
     [countQuery.data, firstIndex],
   );
   return (
@@ -45,7 +49,13 @@ export function RankedLemmas({ language, firstIndex }: RankedLemmasProps): React
   );
 }
 
-const RankedLemmaRow = memo(function RankedLemmaRow({ language, index }: { language: Language; index: number }): ReactNode {
+const RankedLemmaRow = memo(function RankedLemmaRow({
+  language,
+  index,
+}: {
+  language: Language;
+  index: number;
+}): ReactNode {
   const { fontScale } = useWindowDimensions();
   const pageQuery = useLemmaPage(language, index);
   const lemma = pageQuery.data?.[index % LEMMA_PAGE_SIZE];

@@ -10,8 +10,7 @@ import { GREEK_FONT, GREEK_STYLES, MAX_FONT_SCALE, TEXT_STYLES } from '@/constan
 import { useColors } from '@/contexts/ThemeContext';
 import { createStylesHook } from '@/hooks/createStylesHook';
 import { MAX_QUERY_LENGTH } from '@/lib/lexicon/search';
-
-import { containsGreek } from './MixedText';
+import { containsGreek } from '@/lib/text/scripts';
 
 interface SearchFieldProps {
   query: string;

@@ -2,8 +2,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GreekText } from '@/components/ui/GreekText';
+import { SpokenRuns } from '@/components/ui/SpokenRuns';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { GREEK_STYLES } from '@/constants/typography';
+import { GREEK_STYLES, NO_BREAK_SPACE } from '@/constants/typography';
 import { summarizeMatches } from '@/lib/lexicon/matchSummaries';
 import type { SearchResult } from '@/lib/lexicon/search';
 
@@ -25,15 +26,20 @@ export const SearchResultRow = memo(function SearchResultRow({
   const { lemma, matchedForms } = result;
   const summaries = summarizeMatches(lemma, matchedForms);
   const hiddenCount = summaries.length - MAX_SUMMARY_COUNT;
-  const lines = summaries.slice(0, MAX_SUMMARY_COUNT).map(({ text, parse }, index) => (
-    <ThemedText key={index} variant="caption" color="textSecondary" style={styles.line}>
-      <GreekText variant="caption">
-        <HighlightedText text={text} query={query} />
-      </GreekText>
-      {` · ${parse}`}
-      {hiddenCount > 0 && index === MAX_SUMMARY_COUNT - 1 && ` (+${hiddenCount}\u00A0more)`}
-    </ThemedText>
-  ));
+  const lines = summaries.slice(0, MAX_SUMMARY_COUNT).map(({ text, parse }, index) => {
+    const hasMore = hiddenCount > 0 && index === MAX_SUMMARY_COUNT - 1;
+    const description = hasMore ? `${parse} (+${hiddenCount}${NO_BREAK_SPACE}more)` : parse;
+    return (
+      <SpokenRuns key={index} runs={[{ text }, { text: description }]}>
+        <ThemedText accessible={false} variant="caption" color="textSecondary" style={styles.line}>
+          <GreekText variant="caption">
+            <HighlightedText text={text} query={query} />
+          </GreekText>
+          {` · ${description}`}
+        </ThemedText>
+      </SpokenRuns>
+    );
+  });
   return (
     <LemmaRow
       lemma={lemma}

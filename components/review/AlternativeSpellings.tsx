@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { GreekText } from '@/components/ui/GreekText';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { MixedText } from '@/components/ui/MixedText';
 
 export function AlternativeSpellings({ spellings }: { spellings: string[] }): ReactNode {
-  if (spellings.length === 0) return null;
+  return spellings.length > 0 && <SpellingNote text={`also ${spellings.join(', ')}`} />;
+}
+
+/** A line below the answer that quotes other spellings. */
+export function SpellingNote({ text }: { text: string }): ReactNode {
   return (
-    <ThemedText variant="callout" color="textSecondary" align="center">
-      also{' '}
-      <GreekText variant="grid" color="textSecondary">
-        {spellings.join(', ')}
-      </GreekText>
-    </ThemedText>
+    <MixedText
+      text={text}
+      variant="callout"
+      color="textSecondary"
+      align="center"
+      greekProps={{ variant: 'grid' }}
+    />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/layout';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import type { StudyCard } from '@/lib/cards/studyCard';
 import { isUninflected } from '@/lib/lexicon/forms';
 
@@ -12,12 +12,14 @@ import { SpeakButton } from './SpeakButton';
 
 /** The answer side of a self-graded card. */
 export function CardAnswer({ studyCard: { lemma, form } }: { studyCard: StudyCard }): ReactNode {
-  const showsMeaning = isUninflected(form);
-  useAnnouncement(`Answer: ${showsMeaning ? lemma.gloss : form.text}`);
-
+  const answerRef = useScreenReaderFocus();
   return (
     <View style={styles.answer}>
-      {showsMeaning ? <MeaningAnswer gloss={lemma.gloss} /> : <FormAnswer form={form} />}
+      {isUninflected(form) ? (
+        <MeaningAnswer ref={answerRef} gloss={lemma.gloss} />
+      ) : (
+        <FormAnswer ref={answerRef} form={form} />
+      )}
       {lemma.language === 'modern' && <SpeakButton text={form.text} />}
     </View>
   );

@@ -5,12 +5,12 @@ import Svg, { Line, Polyline } from 'react-native-svg';
 import { GreekText } from '@/components/ui/GreekText';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { CORNER, SPACE } from '@/constants/layout';
-import type { GREEK_STYLES } from '@/constants/typography';
+import { NO_BREAK_SPACE, type GREEK_STYLES } from '@/constants/typography';
 import { useColors } from '@/contexts/ThemeContext';
 import type { DiffSegment, DiffWord } from '@/lib/typing/answerDiff';
 
 import { CARD_TEXT_INSET } from './cardLayout';
-import { NO_BREAK_SPACE, useSingleLineGreekStyle } from './useSingleLineGreekStyle';
+import { useSingleLineGreekStyle } from './useSingleLineGreekStyle';
 
 const UNDERLINE_WIDTH = 3;
 const GAP_MARK_SIZE = 12;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -8,10 +8,10 @@ import { SPACE } from '@/constants/layout';
 const CASE_NOTE_START = /(?= \()/;
 
 /** The meaning of an uninflected word, one sense a line. */
-export function MeaningAnswer({ gloss }: { gloss: string }): ReactNode {
+export function MeaningAnswer({ ref, gloss }: { ref: Ref<View>; gloss: string }): ReactNode {
   const senses = gloss.split(', ');
   return (
-    <View accessible style={styles.senses}>
+    <View ref={ref} accessible aria-label={`Answer: ${gloss}`} style={styles.senses}>
       {senses.map((sense) => {
         const [meaning, caseNote] = sense.split(CASE_NOTE_START);
         return (

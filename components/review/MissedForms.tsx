@@ -2,8 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getGridRoute } from '@/components/grid/gridRoute';
-import { GreekText } from '@/components/ui/GreekText';
-import { Row } from '@/components/ui/Row';
+import { GreekRow } from '@/components/ui/GreekRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { capitalizeText, describeFeatures } from '@/lib/grammar/labels';
 import { getFormGloss, isUninflected, type Form } from '@/lib/lexicon/forms';
@@ -13,9 +12,9 @@ export function MissedForms({ forms }: { forms: Form[] }): ReactNode {
   return (
     <RowGroup title="Worth another look">
       {forms.map((form) => (
-        <Row
+        <GreekRow
           key={form.id}
-          title={<GreekText variant="list">{form.text}</GreekText>}
+          title={form.text}
           subtitle={
             isUninflected(form)
               ? `“${getFormGloss(form)}”`

@@ -3,17 +3,16 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GreekText } from '@/components/ui/GreekText';
 import { Icon } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { MIN_TOUCH_SIZE, SPACE } from '@/constants/layout';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import type { StudyCard } from '@/lib/cards/studyCard';
 import type { Form } from '@/lib/lexicon/forms';
 import type { AnswerResult, WrongAnswer } from '@/lib/typing/checkAnswer';
 
-import { AlternativeSpellings } from './AlternativeSpellings';
+import { AlternativeSpellings, SpellingNote } from './AlternativeSpellings';
 import { DiffLine } from './DiffLine';
 import { FormAnswer } from './FormAnswer';
 import { SpeakButton } from './SpeakButton';
@@ -30,14 +29,19 @@ interface TypedResultProps {
 export function TypedResult({ studyCard: { lemma, form }, result }: TypedResultProps): ReactNode {
   const { label, icon, color } = result.outcome === 'correct' ? CORRECT_VERDICT : INCORRECT_VERDICT;
   const answerText = result.outcome === 'wrong' ? result.expectedText : form.text;
-  const explanation = result.outcome === 'wrong' ? ` ${result.explanation}` : '';
-  useAnnouncement(`${label}.${explanation} Answer: ${answerText}`);
+  const verdictRef = useScreenReaderFocus();
 
   return (
     <View style={styles.result}>
-      <View style={styles.verdict}>
+      <View
+        ref={verdictRef}
+        accessible
+        role="heading"
+        aria-label={result.outcome === 'wrong' ? `${label}. ${result.explanation}` : label}
+        style={styles.verdict}
+      >
         <Icon glyph={icon} color={color} />
-        <ThemedText role="heading" variant="heading" color={color}>
+        <ThemedText variant="heading" color={color}>
           {label}
         </ThemedText>
       </View>
@@ -53,12 +57,7 @@ export function TypedResult({ studyCard: { lemma, form }, result }: TypedResultP
       )}
       {result.outcome === 'correct' &&
         ![form.text, ...form.alternatives].includes(result.typedText) && (
-          <ThemedText color="textSecondary" align="center" variant="callout">
-            You typed{' '}
-            <GreekText variant="grid" color="textSecondary">
-              {result.typedText}
-            </GreekText>
-          </ThemedText>
+          <SpellingNote text={`You typed ${result.typedText}`} />
         )}
       {lemma.language === 'modern' && (
         <View style={styles.speakButton}>

@@ -45,25 +45,37 @@ describe('the Listen button', () => {
 });
 
 describe('VoiceOver', () => {
-  beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
+  const getFocusedProps = (services) => services.moveScreenReaderFocus.mock.lastCall[0].props;
 
-  it('announces a revealed answer', async () => {
-    await startTypingSession([MODERN_FORM_ID], { mode: 'flash' });
+  it('moves to a revealed form, and speaks it in Greek', async () => {
+    const { services } = await startTypingSession([MODERN_FORM_ID], { mode: 'flash' });
 
     await pressButton('Show answer');
 
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Answer: έγραψαν']]);
+    expect(getFocusedProps(services)).toMatchObject({
+      'aria-label': 'έγραψαν',
+      accessibilityLanguage: 'el',
+    });
   });
 
   it.each([
-    ['έγραψαν', 'Correct. Answer: έγραψαν'],
-    ['εγραψαν', 'Incorrect. The first letter takes an accent. Answer: έγραψαν'],
-    ['egrapsan', 'Type your answer in Greek letters.'],
-  ])('announces the result of typing %s', async (typed, expected) => {
-    await startTypingSession([MODERN_FORM_ID]);
+    ['έγραψαν', 'Correct'],
+    ['εγραψαν', 'Incorrect. The first letter takes an accent.'],
+  ])('moves to the result of typing %s', async (typed, expected) => {
+    const { services } = await startTypingSession([MODERN_FORM_ID]);
 
     await submitAnswer(typed);
 
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[expected]]);
+    expect(getFocusedProps(services)['aria-label']).toBe(expected);
+  });
+
+  it('announces why an answer was not checked', async () => {
+    await startTypingSession([MODERN_FORM_ID]);
+
+    await submitAnswer('egrapsan');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Type your answer in Greek letters.',
+    );
   });
 });

@@ -1,9 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 import { useFittedGreekStyle } from '@/components/ui/useFittedGreekStyle';
-import type { GREEK_STYLES } from '@/constants/typography';
-
-export const NO_BREAK_SPACE = '\u00A0';
+import { NO_BREAK_SPACE, type GREEK_STYLES } from '@/constants/typography';
 
 /** Text that is longer than this does not shrink further, so that it stays legible. */
 const MAX_FITTED_LENGTH = 28;

@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { GreekText } from '@/components/ui/GreekText';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -52,12 +51,7 @@ export function AnsweringGroup(): ReactNode {
       />
       <Row
         title="Accept monotonic spelling"
-        subtitle={
-          <>
-            Ancient: <GreekText color="textSecondary">ημέρα</GreekText> counts for{' '}
-            <GreekText color="textSecondary">ἡμέρᾳ</GreekText>
-          </>
-        }
+        subtitle="Ancient: ημέρα counts for ἡμέρᾳ"
         trailing={
           <Toggle
             label="Accept monotonic spelling"

@@ -2,8 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GreekText } from '@/components/ui/GreekText';
+import { UNGROUPED_PROPS } from '@/components/ui/GreekButtonLabel';
 import { Icon } from '@/components/ui/Icon';
+import { MixedText } from '@/components/ui/MixedText';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -49,20 +50,29 @@ export function DiacriticsScreen(): ReactNode {
           {STRICTNESS_LEVELS.map((level) => (
             <Row
               key={level}
-              role="radio"
-              aria-checked={level === strictness}
+              {...UNGROUPED_PROPS}
               hasChevron={false}
               onPress={() => void updateSetting('strictness', level)}
               title={
                 <View style={styles.option}>
-                  <ThemedText variant="bodyEmphasis">{STRICTNESS_LABELS[level]}</ThemedText>
-                  <ThemedText variant="caption" color="textSecondary">
-                    {DESCRIPTIONS[level]}
-                  </ThemedText>
-                  <ThemedText variant="callout" color="textSecondary">
-                    Type <GreekText color="accent">{examples[level]}</GreekText> for{' '}
-                    <GreekText>{examples.exact}</GreekText>
-                  </ThemedText>
+                  <View
+                    accessible
+                    role="radio"
+                    aria-checked={level === strictness}
+                    onAccessibilityTap={() => void updateSetting('strictness', level)}
+                    style={styles.option}
+                  >
+                    <ThemedText variant="bodyEmphasis">{STRICTNESS_LABELS[level]}</ThemedText>
+                    <ThemedText variant="caption" color="textSecondary">
+                      {DESCRIPTIONS[level]}
+                    </ThemedText>
+                  </View>
+                  <MixedText
+                    text={`Type ${examples[level]} for ${examples.exact}`}
+                    variant="callout"
+                    color="textSecondary"
+                    greekProps={{ color: 'textPrimary' }}
+                  />
                 </View>
               }
               trailing={

@@ -1,9 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { CORNER, MIN_TOUCH_SIZE, SPACE } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -17,9 +18,7 @@ interface ErrorBannerProps {
 /** Reports a failed write, and announces it to VoiceOver. */
 export function ErrorBanner({ message, action }: ErrorBannerProps): ReactNode {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert" style={styles.banner}>

@@ -1,23 +1,33 @@
-import type { ReactNode } from 'react';
-import type { TextProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { GreekText } from '@/components/ui/GreekText';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { containsGreek, splitByScript } from '@/lib/text/scripts';
 
-/** The Greek and Greek Extended blocks. With the group, `split` puts Greek at the odd indices. */
-const GREEK_WORD_PATTERN = /((?:[\u0370-\u03FF\u1F00-\u1FFF]\p{M}*)+)/u;
+import { GreekText, type GreekTextProps } from './GreekText';
+import { SpokenRuns } from './SpokenRuns';
+import { ThemedText } from './ThemedText';
 
-export function containsGreek(text: string): boolean {
-  return GREEK_WORD_PATTERN.test(text);
+interface MixedTextProps extends ComponentProps<typeof ThemedText> {
+  text: string;
+  greekProps?: GreekTextProps;
 }
 
-/** English text whose Greek words are set in the Greek font. */
-export function MixedText({ text, ...props }: TextProps & { text: string }): ReactNode {
+/** English text whose Greek words are set in the Greek font and spoken in Greek. */
+export function MixedText({ text, greekProps, ...props }: MixedTextProps): ReactNode {
+  if (!containsGreek(text)) return <ThemedText {...props}>{text}</ThemedText>;
+  const runs = splitByScript(text);
   return (
-    <ThemedText {...props}>
-      {text
-        .split(GREEK_WORD_PATTERN)
-        .map((part, index) => (index % 2 === 0 ? part : <GreekText key={index}>{part}</GreekText>))}
-    </ThemedText>
+    <SpokenRuns runs={runs.map((run) => ({ text: run }))}>
+      <ThemedText accessible={false} {...props}>
+        {runs.map((run, index) =>
+          containsGreek(run) ? (
+            <GreekText key={index} color={props.color} {...greekProps}>
+              {run}
+            </GreekText>
+          ) : (
+            run
+          ),
+        )}
+      </ThemedText>
+    </SpokenRuns>
   );
 }

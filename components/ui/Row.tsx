@@ -7,13 +7,14 @@ import type { ColorName } from '@/constants/colors';
 import { BUTTON_HEIGHT, SPACE } from '@/constants/layout';
 
 import { Icon } from './Icon';
+import { MixedText } from './MixedText';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
 interface RowProps extends AccessibilityProps {
   /** A string gets the row's text style; an element is rendered as it is. */
   title: ReactNode;
-  subtitle?: ReactNode;
+  subtitle?: string;
   titleColor?: ColorName;
   icon?: LucideIcon;
   /** A value or control at the end of the row. */
@@ -39,9 +40,7 @@ export function Row({
       <View style={styles.labels}>
         {typeof title === 'string' ? <ThemedText color={titleColor}>{title}</ThemedText> : title}
         {subtitle !== undefined && (
-          <ThemedText variant="caption" color="textSecondary">
-            {subtitle}
-          </ThemedText>
+          <MixedText text={subtitle} variant="caption" color="textSecondary" />
         )}
       </View>
       {trailing}

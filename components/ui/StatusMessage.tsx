@@ -7,13 +7,14 @@ import { SPACE } from '@/constants/layout';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { MixedText } from './MixedText';
 import { ThemedText } from './ThemedText';
 
 interface StatusMessageProps {
   icon: LucideIcon;
   iconColor?: ColorName;
   title: string;
-  message: ReactNode;
+  message: string;
   action?: { label: string; onPress: () => void };
 }
 
@@ -31,9 +32,7 @@ export function StatusMessage({
       <ThemedText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </ThemedText>
-      <ThemedText color="textSecondary" align="center" style={styles.message}>
-        {message}
-      </ThemedText>
+      <MixedText text={message} color="textSecondary" align="center" style={styles.message} />
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
     </View>
   );

@@ -48,7 +48,10 @@ it.each([
 it.each([
   ['base', {}],
   ['dat.sg.f.comp', { case: 'dative', number: 'singular', gender: 'f', degree: 'comparative' }],
-  ['aor.inf.act.aor2', { tense: 'aorist', mood: 'infinitive', voice: 'active', variant: 'secondAorist' }],
+  [
+    'aor.inf.act.aor2',
+    { tense: 'aorist', mood: 'infinitive', voice: 'active', variant: 'secondAorist' },
+  ],
 ])('parses the slot code %s', (slotCode, expected) => {
   expect(parseSlotCode(slotCode)).toEqual(expected);
 });

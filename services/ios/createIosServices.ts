@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
 
 import appConfig from '@/app.json';
 import { iCloudClient } from '@/modules/icloud-sync';
@@ -36,6 +37,7 @@ export function createIosServices(): Services {
     getNow: () => new Date(),
     createUuid: randomUUID,
     playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+    moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     confirmDestructiveAction,
   };
 }

@@ -1,6 +1,6 @@
 import type { Language } from '@/lib/grammar/categories';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 const LIGHT_COLORS = {
   background: '#f3f5f6',

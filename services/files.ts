@@ -4,7 +4,7 @@ export interface FileReader {
   close(): void;
 }
 
-export interface FileWriter {
+interface FileWriter {
   appendBytes(bytes: Uint8Array): void;
   close(): void;
 }

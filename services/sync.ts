@@ -6,7 +6,7 @@ export interface SyncRecord {
   payload: string;
 }
 
-export type SyncStoreStatus = { state: 'off' } | { state: 'on'; accountId: string };
+type SyncStoreStatus = { state: 'off' } | { state: 'on'; accountId: string };
 
 export interface PullOptions {
   /** Starts an empty store if the learner deleted the app's iCloud data, instead of rejecting. */

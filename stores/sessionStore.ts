@@ -16,7 +16,7 @@ export interface Turn extends StudyCard {
   shownAt: Date;
 }
 
-export interface SessionFailure {
+interface SessionFailure {
   operation: 'load' | 'grade' | 'undo';
   retry: () => Promise<void>;
 }

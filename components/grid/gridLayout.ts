@@ -1,7 +1,8 @@
 import { GUTTER, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACE } from '@/constants/layout';
 import { GREEK_STYLES, MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
-import { estimateGreekWidth } from '@/lib/grid/greekTextWidth';
 import type { GridTable } from '@/lib/grid/gridTables';
+import { sumValues } from '@/lib/math/sumValues';
+import { estimateGreekWidth } from '@/lib/text/greekTextWidth';
 
 export const TABLE_GAP = SPACE.md;
 export const CELL_PADDING = 10;
@@ -175,8 +176,4 @@ function computeMinimumWidths(
 function estimateLabelWidth(label: string, labelScale: number): number {
   const emWidth = LABEL_EM_WIDTHS.capital + (label.length - 1) * LABEL_EM_WIDTHS.other;
   return Math.ceil(emWidth * TEXT_STYLES.caption.fontSize * labelScale);
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel } from '@/components/ui/Panel';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { PanelHeading } from '@/components/ui/PanelHeading';
 import { SPACE } from '@/constants/layout';
 
 interface EntryPanelProps {
@@ -19,16 +19,7 @@ export function EntryPanel({ title, caption, children, footer }: EntryPanelProps
   return (
     <Panel>
       <View style={styles.content}>
-        <View style={styles.header}>
-          <ThemedText role="heading" variant="heading">
-            {title}
-          </ThemedText>
-          {caption !== undefined && (
-            <ThemedText variant="caption" color="textSecondary">
-              {caption}
-            </ThemedText>
-          )}
-        </View>
+        <PanelHeading title={title} trailing={caption} />
         {children}
       </View>
       {footer}
@@ -38,11 +29,4 @@ export function EntryPanel({ title, caption, children, footer }: EntryPanelProps
 
 const styles = StyleSheet.create({
   content: { padding: SPACE.lg, gap: SPACE.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
 });

@@ -17,10 +17,10 @@ import { EntryActions } from './EntryActions';
 import { EntryHeader } from './EntryHeader';
 import { EtymologyPanel } from './EtymologyPanel';
 import { LemmaPage, PageQueryView } from './LemmaPage';
+import { LemmaProgressPanel } from './LemmaProgressPanel';
 import { useLemmaParameters } from './lemmaRoute';
 import { MatchedForms } from './MatchedForms';
 import { PrincipalPartsPanel } from './PrincipalPartsPanel';
-import { ProgressPanel } from './ProgressPanel';
 
 export function LemmaScreen(): ReactNode {
   return (
@@ -83,7 +83,7 @@ function Entry({ entry, markedForms, counterparts, progress }: EntryProps): Reac
         )}
         <DefinitionsPanel definitions={entry.definitions} />
         <EtymologyPanel etymology={entry.etymology} counterparts={counterparts} />
-        <ProgressPanel progress={progress} />
+        <LemmaProgressPanel progress={progress} />
       </ScrollColumn>
     </>
   );

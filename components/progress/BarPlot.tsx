@@ -4,6 +4,7 @@ import Svg, { G, Line, Rect } from 'react-native-svg';
 import type { ColorName } from '@/constants/colors';
 import { INACTIVE_OPACITY } from '@/constants/motion';
 import { useColors } from '@/contexts/ThemeContext';
+import { sumValues } from '@/lib/math/sumValues';
 
 export const PLOT_HEIGHT = 120;
 /** The part of each column that its bar fills. */
@@ -24,7 +25,7 @@ interface BarPlotProps {
 }
 
 export function getBarTotal({ segments }: Pick<Bar, 'segments'>): number {
-  return segments.reduce((sum, segment) => sum + segment.value, 0);
+  return sumValues(segments.map((segment) => segment.value));
 }
 
 export function BarPlot({ bars, axisMaximum, selectedIndex }: BarPlotProps): ReactNode {

@@ -6,6 +6,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { QUEUE_COLORS } from '@/constants/colors';
 import { CORNER, SPACE } from '@/constants/layout';
 import { useColors } from '@/contexts/ThemeContext';
+import { sumValues } from '@/lib/math/sumValues';
 import type { Activity } from '@/lib/statistics/activity';
 import { PERIODS, type Period } from '@/lib/statistics/progressReport';
 import { formatCount, formatInteger } from '@/lib/text/numbers';
@@ -27,7 +28,7 @@ export function ReviewsPanel({
 }): ReactNode {
   const { spanCount, daysPerSpan } = PERIODS[period];
   const isWeekly = daysPerSpan > 1;
-  const totalCount = activities.reduce((sum, activity) => sum + activity.reviewCount, 0);
+  const totalCount = sumValues(activities.map((activity) => activity.reviewCount));
   const dailyAverage = Math.round(totalCount / (spanCount * daysPerSpan));
   const labeledActivities = activities.filter(
     (_, index) => index === 0 || index === Math.floor(spanCount / 2),

@@ -6,7 +6,7 @@ import { prepareContent, restorePreviousContent } from '@/lib/contentInstall/pre
 import { migrateDatabase } from '@/lib/database/migrateDatabase';
 import type { AppRuntime } from '@/stores/appRuntime';
 
-export type StartupState =
+type StartupState =
   | { phase: 'opening' }
   | { phase: 'installing'; fraction: number }
   | { phase: 'userDatabaseFailed' }

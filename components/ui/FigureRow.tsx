@@ -7,7 +7,7 @@ import { MAX_FONT_SCALE } from '@/constants/typography';
 
 import { ThemedText } from './ThemedText';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
   color?: ColorName;

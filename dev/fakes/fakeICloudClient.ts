@@ -15,7 +15,7 @@ import { FakeNetworkMonitor } from './fakeNetworkMonitor';
 
 /** `off` is signed out, `slow` delays each CloudKit request, and `refuse` fails each one. */
 export const FAKE_SYNC_MODES = ['on', 'off', 'slow', 'refuse'] as const;
-export type FakeSyncMode = (typeof FAKE_SYNC_MODES)[number];
+type FakeSyncMode = (typeof FAKE_SYNC_MODES)[number];
 
 const SLOW_REQUEST_DURATION_MS = 5000;
 const OFFLINE_ERROR: CloudError = { code: 'other', message: 'networkUnavailable' };

@@ -1,6 +1,7 @@
 import { md5 } from 'js-md5';
 import type { Database, SqlJsStatic } from 'sql.js';
 
+import { sumValues } from '@/lib/math/sumValues';
 import type { FileReader, FileStorage } from '@/services/files';
 
 export interface MemoryFileStorage extends FileStorage {
@@ -61,5 +62,5 @@ export function createMemoryFileReader(bytes: Uint8Array): FileReader {
 }
 
 function countBytes(chunks: Uint8Array[]): number {
-  return chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  return sumValues(chunks.map((chunk) => chunk.length));
 }

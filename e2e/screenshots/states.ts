@@ -7,7 +7,7 @@ import {
   type Step,
 } from '../steps';
 
-export interface ScreenState {
+interface ScreenState {
   url: string;
   steps?: Step[];
   /** Text that is visible once the state is reached. */

@@ -1,4 +1,5 @@
 import type { Form } from '@/lib/lexicon/forms';
+import { sumValues } from '@/lib/math/sumValues';
 import { Grade } from '@/lib/scheduling/card';
 
 /** A card that stays on screen for longer than this was probably left unattended. */
@@ -30,7 +31,7 @@ export function summarizeSession(reviews: SessionReview[]): SessionSummary {
   return {
     cardCount: new Set(reviews.map((review) => review.form.id)).size,
     accuracy: 1 - failedReviews.length / reviews.length,
-    durationMs: durations.reduce((sum, durationMs) => sum + durationMs, 0),
+    durationMs: sumValues(durations),
     missedForms: [...missedFormsById.values()],
   };
 }

@@ -58,7 +58,7 @@ export const FEATURE_LABELS: FeatureTable = {
 };
 
 /** The two lines of a card's grammatical label. Either can be empty. */
-export interface FormLabel {
+interface FormLabel {
   title: string;
   detail: string;
 }
@@ -96,6 +96,15 @@ export function getTopicLabel(features: Features): string {
   return capitalizeText(joinLabels(features, FEATURE_NAMES));
 }
 
+/** Returns the label of each of `names` that `features` has, in the order of `names`. */
+export function listLabels(
+  features: Features,
+  names: FeatureName[],
+  labels = FEATURE_LABELS,
+): string[] {
+  return names.flatMap((name) => lookUpFeature(labels, features, name) ?? []);
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -107,7 +116,5 @@ function describeConjugation(features: Features): string {
 }
 
 function joinLabels(features: Features, names: FeatureName[], separator = ' '): string {
-  return names
-    .flatMap((name) => lookUpFeature(FEATURE_LABELS, features, name) ?? [])
-    .join(separator);
+  return listLabels(features, names).join(separator);
 }

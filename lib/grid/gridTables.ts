@@ -1,5 +1,5 @@
 import { FEATURE_VALUES, type FeatureName, type Features } from '@/lib/grammar/features';
-import { FEATURE_LABELS } from '@/lib/grammar/labels';
+import { FEATURE_LABELS, listLabels } from '@/lib/grammar/labels';
 import type { Form } from '@/lib/lexicon/forms';
 
 import {
@@ -7,19 +7,18 @@ import {
   getColumnLabel,
   getRowLabel,
   getTableShape,
-  listLabels,
   TABLE_SHAPES,
   type TableShape,
 } from './tableShapes';
 
-export interface GridRow {
+interface GridRow {
   /** Empty in a table of infinitives or undeclined participles, which has one row. */
   label: string;
   /** One entry per column; null where the paradigm has no form. */
   cells: (Form | null)[];
 }
 
-export interface GridRowGroup {
+interface GridRowGroup {
   /** Null for the only group of a table. */
   title: string | null;
   rows: GridRow[];

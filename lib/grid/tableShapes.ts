@@ -1,10 +1,5 @@
-import {
-  lookUpFeature,
-  type FeatureName,
-  type Features,
-  type FeatureTable,
-} from '@/lib/grammar/features';
-import { capitalizeText, FEATURE_LABELS } from '@/lib/grammar/labels';
+import type { FeatureName, Features, FeatureTable } from '@/lib/grammar/features';
+import { capitalizeText, FEATURE_LABELS, listLabels } from '@/lib/grammar/labels';
 import type { Form } from '@/lib/lexicon/forms';
 
 /** The features that distinguish the tables, row groups, rows and columns of one kind of form. */
@@ -52,14 +47,6 @@ const ROW_LABELS: FeatureTable = {
     vocative: 'voc.',
   },
 };
-
-export function listLabels(
-  features: Features,
-  names: FeatureName[],
-  labels = FEATURE_LABELS,
-): string[] {
-  return names.flatMap((name) => lookUpFeature(labels, features, name) ?? []);
-}
 
 /** Joins the non-empty `words`, with a capital first letter. */
 export function formatTitle(words: string[]): string {

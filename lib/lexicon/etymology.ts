@@ -1,3 +1,5 @@
+import { capitalizeText } from '@/lib/grammar/labels';
+
 /** The phrase that introduces the terms of a step, by relation. */
 export const RELATION_PHRASES = {
   from: 'from',
@@ -24,7 +26,7 @@ export const RELATION_PHRASES = {
 export type EtymologyRelation = keyof typeof RELATION_PHRASES;
 
 export const ETYMOLOGY_QUALIFIERS = ['probably', 'perhaps'] as const;
-export type EtymologyQualifier = (typeof ETYMOLOGY_QUALIFIERS)[number];
+type EtymologyQualifier = (typeof ETYMOLOGY_QUALIFIERS)[number];
 
 /** A source word, a component, or a source language alone. */
 export interface EtymologyTerm {
@@ -83,7 +85,7 @@ function renderChain(steps: EtymologyStep[]): EtymologySegment[] {
 
 function renderStep(step: EtymologyStep, startsSentence: boolean): EtymologySegment[] {
   const phrase = [step.qualifier, RELATION_PHRASES[step.relation]].filter(Boolean).join(' ');
-  const casedPhrase = startsSentence ? phrase.charAt(0).toUpperCase() + phrase.slice(1) : phrase;
+  const casedPhrase = startsSentence ? capitalizeText(phrase) : phrase;
   const components = joinSegments(step.terms.map(renderTerm), ' + ');
   return joinSegments([[createText(casedPhrase)], components], ' ');
 }

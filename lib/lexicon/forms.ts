@@ -66,6 +66,12 @@ export function isUninflected(form: Form): boolean {
   return Object.keys(form.features).length === 0;
 }
 
+/** The code of a noun's slot omits its gender. */
+export function getSlotFeatures(slotCode: string, gender: Gender | null): Features {
+  const features = parseSlotCode(slotCode);
+  return gender && !features.gender ? { ...features, gender } : features;
+}
+
 async function convertRows(reader: SqlReader, lemmaId: string, rows: FormRow[]): Promise<Form[]> {
   const [lemma] = await reader.queryRows<{ gloss_inflections: string }>(
     'SELECT gloss_inflections FROM lemmas WHERE lemma_id = ?',
@@ -78,9 +84,7 @@ async function convertRows(reader: SqlReader, lemmaId: string, rows: FormRow[]):
     id: createFormId(lemmaId, slotCode),
     lemmaId,
     deck,
-    // A noun's slot code omits its gender.
-    features:
-      deck === 'noun' && gender ? { ...parseSlotCode(slotCode), gender } : parseSlotCode(slotCode),
+    features: getSlotFeatures(slotCode, gender),
     text,
     alternatives: alternatives?.split('|') ?? [],
     endingIndex,

@@ -1,3 +1,4 @@
+import { queryAggregate } from '@/lib/database/queryAggregate';
 import type { Language } from '@/lib/grammar/categories';
 import type { SqlReader } from '@/services/database';
 
@@ -6,11 +7,12 @@ import { LEMMA_COLUMNS, type Lemma } from './lemmas';
 export const LEMMA_PAGE_SIZE = 100;
 
 export async function countLemmas(reader: SqlReader, language: Language): Promise<number> {
-  const [row] = await reader.queryRows<{ lemmaCount: number }>(
+  const { lemmaCount } = await queryAggregate<{ lemmaCount: number }>(
+    reader,
     'SELECT count(*) AS lemmaCount FROM lemmas WHERE language = ?',
     [language],
   );
-  return row?.lemmaCount ?? 0;
+  return lemmaCount;
 }
 
 /** Returns one page of a language's lemmas in rank order. `pageIndex` starts at 0. */

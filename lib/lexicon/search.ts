@@ -1,9 +1,10 @@
 import type { Language } from '@/lib/grammar/categories';
-import type { Features } from '@/lib/grammar/features';
+import type { Features, Gender } from '@/lib/grammar/features';
 import { createFormId } from '@/lib/grammar/slotCodes';
 import { createSearchKey } from '@/lib/greek/searchKey';
 import type { SqlReader } from '@/services/database';
 
+import { getSlotFeatures } from './forms';
 import type { Lemma } from './lemmas';
 import { getMainWord } from './searchMainWord';
 import { SELECT_MATCHING_FORMS, SELECT_MATCHING_LEMMAS } from './searchQueries';
@@ -40,7 +41,7 @@ interface LemmaRow extends Lemma {
 interface FormRow {
   lemmaKey: number;
   code: string;
-  features: string;
+  gender: Gender | null;
   text: string;
   alternatives: string | null;
 }
@@ -63,7 +64,11 @@ function createMatchedForms({ id, language }: Lemma, rows: FormRow[], key: strin
       spellings.find((spelling) => getWordKey(spelling) === word) ??
       spellings.find((spelling) => getWordKey(spelling).startsWith(word)) ??
       row.text;
-    return { id: createFormId(id, row.code), features: JSON.parse(row.features) as Features, text };
+    return {
+      id: createFormId(id, row.code),
+      features: getSlotFeatures(row.code, row.gender),
+      text,
+    };
   });
   const wholeMatches = forms.filter((form) => createSearchKey(form.text) === key);
   return key !== word && wholeMatches.length > 0 ? wholeMatches : forms;

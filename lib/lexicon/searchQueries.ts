@@ -81,7 +81,7 @@ export const SELECT_MATCHING_FORMS = `
     -- Slots are numbered as they first occur in study order, so a low key is a familiar cell.
     SELECT lemma_key, min(slot_key) FROM prefix_matches GROUP BY lemma_key
   )
-  SELECT lemma_key AS lemmaKey, text, alternatives, code, features
+  SELECT lemma_key AS lemmaKey, text, alternatives, code, gender
   FROM matching_forms
   CROSS JOIN forms USING (lemma_key, slot_key)
   CROSS JOIN slots USING (slot_key)

@@ -1,6 +1,6 @@
 import type { Sense } from './definitions';
 
-export interface NumberedSense extends Sense {
+interface NumberedSense extends Sense {
   /** "1", "2" for main senses; "a", "b" for the subsenses of each. */
   marker: string;
 }

@@ -1,8 +1,9 @@
+import { sumValues } from '@/lib/math/sumValues';
 import type { CardState } from '@/lib/scheduling/card';
 
 /** The three columns of the count line and of the deck table. */
 export const QUEUE_KINDS = ['new', 'learning', 'due'] as const;
-export type QueueKind = (typeof QUEUE_KINDS)[number];
+type QueueKind = (typeof QUEUE_KINDS)[number];
 export type QueueCounts = Record<QueueKind, number>;
 
 export const QUEUE_KIND_BY_STATE: Record<CardState, QueueKind> = {
@@ -38,6 +39,6 @@ export function describeCounts(counts: QueueCounts): string {
 const SECONDS_PER_CARD: Record<QueueKind, number> = { new: 20, learning: 10, due: 7 };
 
 export function estimateMinutes(counts: QueueCounts): number {
-  const seconds = QUEUE_KINDS.reduce((sum, kind) => sum + counts[kind] * SECONDS_PER_CARD[kind], 0);
+  const seconds = sumValues(QUEUE_KINDS.map((kind) => counts[kind] * SECONDS_PER_CARD[kind]));
   return Math.ceil(seconds / 60);
 }

@@ -1,6 +1,6 @@
 const DAILY_LIMIT_PER_LEMMA = 6;
 
-export interface LemmaSupply {
+interface LemmaSupply {
   lemmaKey: number;
   /** The lemma's eligible forms that have not been started. */
   availableCount: number;

@@ -7,7 +7,7 @@ import { allocateNewCards, type LemmaQuota } from './newCardQuotas';
 import { HAS_LISTED_SLOT, serializeSlotKeys, type StudyScope } from './studyScope';
 import { readUnstartedLemmas } from './unstartedLemmas';
 
-export interface NewCard {
+interface NewCard {
   formId: string;
   deck: Deck;
 }

@@ -1,6 +1,7 @@
 import type { DeckFilter } from '@/lib/decks/deckFilter';
 import { readDeckFilters } from '@/lib/decks/deckFilterTable';
 import type { Language } from '@/lib/grammar/categories';
+import { sumValues } from '@/lib/math/sumValues';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
 import type { SqlReader } from '@/services/database';
 
@@ -9,7 +10,7 @@ import { countQueuedCards, readEarliestDue, type QueuedCardCounts } from './dueC
 import { hasUnstartedForms, readNewCards } from './newCards';
 import { readStudyScope, type StudyScope } from './studyScope';
 
-export type StudyStatus =
+type StudyStatus =
   | { kind: 'ready' }
   /** `nextCardAt` is the next due time or the next allowance, whichever is earlier. */
   | { kind: 'caughtUp'; nextCardAt: number }
@@ -52,7 +53,7 @@ export async function readStudyOverview(
     ),
   }));
 
-  const learnAheadCount = queuedCounts.reduce((sum, row) => sum + row.learnAheadCount, 0);
+  const learnAheadCount = sumValues(queuedCounts.map((row) => row.learnAheadCount));
   const status: StudyStatus =
     getTotalCount(counts) > learnAheadCount
       ? { kind: 'ready' }
@@ -63,8 +64,8 @@ export async function readStudyOverview(
 export function combineCounts(queuedCounts: QueuedCardCounts[], newCount: number): QueueCounts {
   return {
     new: newCount,
-    learning: queuedCounts.reduce((sum, row) => sum + row.learningCount, 0),
-    due: queuedCounts.reduce((sum, row) => sum + row.reviewCount, 0),
+    learning: sumValues(queuedCounts.map((row) => row.learningCount)),
+    due: sumValues(queuedCounts.map((row) => row.reviewCount)),
   };
 }
 

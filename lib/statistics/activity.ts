@@ -1,11 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 
 import type { Language } from '@/lib/grammar/categories';
+import { sumValues } from '@/lib/math/sumValues';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
 import type { SqlReader } from '@/services/database';
 
 /** A span of whole study days, in Unix milliseconds. `end` is exclusive. */
-export interface TimeSpan {
+interface TimeSpan {
   start: number;
   end: number;
 }
@@ -58,7 +59,7 @@ export function readActivities(
 
 /** Returns the fraction of review-state cards that were recalled, or null if none were reviewed. */
 export function calculateRetention(activities: Activity[]): number | null {
-  const reviewCount = activities.reduce((sum, activity) => sum + activity.retentionReviewCount, 0);
-  const lapseCount = activities.reduce((sum, activity) => sum + activity.lapseCount, 0);
+  const reviewCount = sumValues(activities.map((activity) => activity.retentionReviewCount));
+  const lapseCount = sumValues(activities.map((activity) => activity.lapseCount));
   return reviewCount === 0 ? null : (reviewCount - lapseCount) / reviewCount;
 }

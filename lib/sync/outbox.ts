@@ -1,4 +1,5 @@
 import type { Transaction } from '@/lib/database/database';
+import { queryAggregate } from '@/lib/database/queryAggregate';
 import type { SqlReader } from '@/services/database';
 
 /** In the order in which a pulled page is merged. A reset is last, so that it covers its own page. */
@@ -93,8 +94,9 @@ export function readOutboxEntries(
 }
 
 export async function countOutboxEntries(reader: SqlReader): Promise<number> {
-  const [row] = await reader.queryRows<{ entryCount: number }>(
+  const { entryCount } = await queryAggregate<{ entryCount: number }>(
+    reader,
     'SELECT COUNT(*) AS entryCount FROM sync_outbox',
   );
-  return row?.entryCount ?? 0;
+  return entryCount;
 }

@@ -1,3 +1,4 @@
+import { queryAggregate } from '@/lib/database/queryAggregate';
 import type { SqlReader } from '@/services/database';
 
 import { readResetScope, type ResetScope } from './reset';
@@ -10,9 +11,10 @@ export interface ResetPreview {
 }
 
 export async function readResetPreview(reader: SqlReader): Promise<ResetPreview> {
-  const [counts] = await reader.queryRows<Omit<ResetPreview, 'scope'>>(
+  const counts = await queryAggregate<Omit<ResetPreview, 'scope'>>(
+    reader,
     `SELECT (SELECT COUNT(*) FROM cards WHERE state != 'new') AS cardCount,
             (SELECT COUNT(*) FROM review_logs) AS reviewCount`,
   );
-  return { scope: await readResetScope(reader), cardCount: 0, reviewCount: 0, ...counts };
+  return { scope: await readResetScope(reader), ...counts };
 }

@@ -8,7 +8,7 @@ import type { SqlReader } from '@/services/database';
 import { countOutboxEntries } from './outbox';
 import type { SyncActivity } from './syncScheduler';
 
-export interface SyncSummary {
+interface SyncSummary {
   /** Null until the account has been checked for the first time. */
   syncMode: SyncMode | null;
   lastSyncAgeMs: number | null;

@@ -6,7 +6,7 @@ import { normalizeAnswer } from './normalizeAnswer';
  * The typed line has `wrong` letters, and a `gap` without text where letters are missing. The
  * answer line has a `correction` for each of them.
  */
-export type SegmentKind = 'match' | 'wrong' | 'gap' | 'correction';
+type SegmentKind = 'match' | 'wrong' | 'gap' | 'correction';
 
 /** Adjacent letters of one kind. */
 export interface DiffSegment {

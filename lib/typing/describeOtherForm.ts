@@ -1,10 +1,5 @@
-import {
-  FEATURE_NAMES,
-  lookUpFeature,
-  type FeatureName,
-  type Features,
-} from '@/lib/grammar/features';
-import { FEATURE_LABELS } from '@/lib/grammar/labels';
+import { FEATURE_NAMES, type FeatureName, type Features } from '@/lib/grammar/features';
+import { FEATURE_LABELS, listLabels } from '@/lib/grammar/labels';
 import { createSearchKey } from '@/lib/greek/searchKey';
 
 import { matchesForm, type AnswerForm, type AnswerRules } from './spellings';
@@ -25,13 +20,11 @@ function describeVariant(features: Features, expected: Features): string {
 function describeDifferences(features: Features, expected: Features): string {
   const selectDiffering = (names: FeatureName[]): FeatureName[] =>
     names.filter((name) => features[name] !== expected[name]);
-  const getLabels = (names: FeatureName[]): string[] =>
-    names.flatMap((name) => lookUpFeature(FEATURE_LABELS, features, name) ?? []);
   return [
     describeVariant(features, expected),
-    getLabels(selectDiffering(['tense', 'mood', 'voice', 'degree'])).join(' '),
+    listLabels(features, selectDiffering(['tense', 'mood', 'voice', 'degree'])).join(' '),
     expected.degree && !features.degree ? 'positive degree' : '',
-    getLabels(['person', 'case', 'number', ...selectDiffering(['gender'])]).join(' '),
+    listLabels(features, ['person', 'case', 'number', ...selectDiffering(['gender'])]).join(' '),
   ]
     .filter((part) => part !== '')
     .join(', ');

@@ -36,7 +36,7 @@ export const EMPTY_FIELD: FieldState = { text: '', selection: { start: 0, end: 0
 export type Keystroke =
   { kind: 'character'; character: string } | { kind: 'mark'; mark: Mark } | { kind: 'backspace' };
 
-export interface MarkKeyState {
+interface MarkKeyState {
   /** The mark on the letter before the caret or, if the key is disabled, on a sample letter. */
   preview: string;
   isEnabled: boolean;

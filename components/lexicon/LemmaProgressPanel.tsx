@@ -8,7 +8,7 @@ import type { LemmaProgress, StageCounts } from '@/lib/lexicon/lemmaCards';
 
 import { EntryPanel } from './EntryPanel';
 
-export function ProgressPanel({ progress }: { progress: LemmaProgress }): ReactNode {
+export function LemmaProgressPanel({ progress }: { progress: LemmaProgress }): ReactNode {
   const { commonForms, allForms } = progress;
   const hasCommonSubset = commonForms.total > 0 && commonForms.total < allForms.total;
   return (

@@ -4,6 +4,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 process.env.TZ = 'Europe/Athens';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const iosCaller = { name: 'metro', bundler: 'jest', platform: 'ios', supportsReactCompiler: true };
 
 module.exports = {
   globalSetup: '<rootDir>/test/buildSampleContent.js',
@@ -19,7 +20,7 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       moduleNameMapper,
       setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.js'],
-      transform: { '\\.mjs$': 'babel-jest' },
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: iosCaller }], '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: iosPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', '(?!(lucide-react-native|'),
       ),

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { TabScreen } from '@/components/ui/TabScreen';
-import { useSetting } from '@/hooks/useSettings';
+import { useDisplayedLanguage } from '@/hooks/useDisplayedLanguage';
 import { parseRankQuery } from '@/lib/lexicon/rankQuery';
 
 import { RankedLemmas } from './RankedLemmas';
@@ -9,7 +9,7 @@ import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 
 export function LexiconScreen(): ReactNode {
-  const language = useSetting('activeLang');
+  const language = useDisplayedLanguage();
   const [query, setQuery] = useState('');
   const firstRank = query.trim() === '' ? 1 : parseRankQuery(query);
   return (

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Table2 from 'lucide-react-native/icons/table-2';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getGridRoute } from '@/components/grid/gridRoute';
@@ -14,7 +14,7 @@ import { DECK_LABELS } from '@/lib/grammar/labels';
 import type { Form } from '@/lib/lexicon/forms';
 
 /** The card's deck, and the links to its word. */
-export const CardHeader = memo(function CardHeader({ form }: { form: Form }): ReactNode {
+export function CardHeader({ form }: { form: Form }): ReactNode {
   const router = useRouter();
   return (
     <View style={styles.header}>
@@ -40,7 +40,7 @@ export const CardHeader = memo(function CardHeader({ form }: { form: Form }): Re
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GreekText } from '@/components/ui/GreekText';
@@ -16,10 +16,7 @@ interface CardPromptProps {
   isCompact: boolean;
 }
 
-export const CardPrompt = memo(function CardPrompt({
-  studyCard: { lemma, form },
-  isCompact,
-}: CardPromptProps): ReactNode {
+export function CardPrompt({ studyCard: { lemma, form }, isCompact }: CardPromptProps): ReactNode {
   const headwordVariant = isCompact ? 'title' : 'prompt';
   const headwordStyle = useFittedGreekStyle(lemma.headword, headwordVariant, CARD_TEXT_INSET);
   const asksForMeaning = isUninflected(form);
@@ -59,4 +56,4 @@ export const CardPrompt = memo(function CardPrompt({
       )}
     </View>
   );
-});
+}

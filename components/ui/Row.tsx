@@ -20,7 +20,7 @@ interface RowProps extends AccessibilityProps {
   /** A value or control at the end of the row. */
   trailing?: ReactNode;
   onPress?: () => void;
-  /** Defaults to true for a row that can be pressed. */
+  /** Applies only to a row that can be pressed. */
   hasChevron?: boolean;
 }
 
@@ -31,7 +31,7 @@ export function Row({
   icon,
   trailing,
   onPress,
-  hasChevron = onPress !== undefined,
+  hasChevron = true,
   ...accessibilityProps
 }: RowProps): ReactNode {
   const content = (
@@ -44,7 +44,7 @@ export function Row({
         )}
       </View>
       {trailing}
-      {hasChevron && <Icon glyph={ChevronRight} color="textTertiary" />}
+      {onPress && hasChevron && <Icon glyph={ChevronRight} color="textTertiary" />}
     </>
   );
   return onPress ? (

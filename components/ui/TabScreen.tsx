@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CONTENT_COLUMN, GUTTER, SPACE } from '@/constants/layout';
-import { useSetting, useUpdateSetting } from '@/hooks/useSettings';
+import { ThemeProvider } from '@/contexts/ThemeContext';
+import { useDisplayedLanguage } from '@/hooks/useDisplayedLanguage';
+import { useUpdateSetting } from '@/hooks/useSettings';
 import { LANGUAGES } from '@/lib/grammar/categories';
 import { LANGUAGE_LABELS } from '@/lib/grammar/labels';
 
@@ -14,23 +16,25 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_LABE
 
 /** A tab's page: its large title and the language toggle, above `children`. */
 export function TabScreen({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  const language = useSetting('activeLang');
+  const language = useDisplayedLanguage();
   const updateSetting = useUpdateSetting();
   return (
-    <Screen>
-      <View style={styles.header}>
-        <ThemedText role="heading" variant="largeTitle" maxFontSizeMultiplier={1}>
-          {title}
-        </ThemedText>
-        <SegmentedControl
-          label="Language"
-          options={LANGUAGE_OPTIONS}
-          selectedValue={language}
-          onChange={(value) => void updateSetting('activeLang', value)}
-        />
-      </View>
-      {children}
-    </Screen>
+    <ThemeProvider language={language}>
+      <Screen>
+        <View style={styles.header}>
+          <ThemedText role="heading" variant="largeTitle" maxFontSizeMultiplier={1}>
+            {title}
+          </ThemedText>
+          <SegmentedControl
+            label="Language"
+            options={LANGUAGE_OPTIONS}
+            selectedValue={language}
+            onChange={(value) => void updateSetting('activeLang', value)}
+          />
+        </View>
+        {children}
+      </Screen>
+    </ThemeProvider>
   );
 }
 

@@ -1,9 +1,12 @@
-import type { Features, Gender } from '@/lib/grammar/features';
+import type { Features, Gender, GrammaticalNumber } from '@/lib/grammar/features';
 
 import type { InflectedForm } from '../types';
 import { matchesSelector } from './cells';
 
-const DEFINITE_ARTICLES: Record<Gender, string> = { m: 'ο', f: 'η', n: 'το' };
+const DEFINITE_ARTICLES: Record<GrammaticalNumber, Record<Gender, string>> = {
+  singular: { m: 'ο', f: 'η', n: 'το' },
+  plural: { m: 'οι', f: 'οι', n: 'τα' },
+};
 
 /**
  * Each part is the first form that matches one of its selectors, which are tried in order. A
@@ -43,7 +46,8 @@ export function formatCitationSuffix(
   nounGenders: Gender[],
 ): string | null {
   if (nounGenders.length > 0) {
-    return nounGenders.map((gender) => DEFINITE_ARTICLES[gender]).join('/');
+    const articles = DEFINITE_ARTICLES[citationForm.features.number ?? 'singular'];
+    return nounGenders.map((gender) => articles[gender]).join('/');
   }
   const genderForms = (['f', 'n'] as const).flatMap(
     (gender) => findForm(forms, { ...citationForm.features, gender }) ?? [],

@@ -48,7 +48,7 @@ export const ACTIVE_CONJUGATIONS = {
   άω: {
     present: {
       singular: { first: ['άω', 'ώ'], second: ['άς'], third: ['άει', 'ά'] },
-      plural: { first: ['άμε', 'ούμε'], second: ['άτε'], third: ['ούν', 'άνε', 'άν', 'ούνε'] },
+      plural: { first: ['άμε', 'ούμε'], second: ['άτε'], third: ['άνε', 'ούν', 'άν', 'ούνε'] },
     },
     imperfect: {
       singular: { first: ['ούσα', 'αγα'], second: ['ούσες', 'αγες'], third: ['ούσε', 'αγε'] },

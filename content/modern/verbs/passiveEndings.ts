@@ -144,13 +144,13 @@ export const PASSIVE_CONJUGATIONS = {
   εμαι: {
     present: {
       singular: { first: ['εμαι'], second: ['εσαι'], third: ['εται'] },
-      plural: { first: ['έμεθα'], second: ['εσθε', 'εστε'], third: ['ενται'] },
+      plural: { first: ['έμεθα'], second: ['εστε', 'εσθε'], third: ['ενται'] },
     },
     imperfect: {
       singular: { first: [], second: [], third: ['ετο'] },
       plural: { first: [], second: [], third: ['εντο'] },
     },
-    imperative: { singular: [], plural: ['εσθε', 'εστε'] },
+    imperative: { singular: [], plural: ['εστε', 'εσθε'] },
   },
   // υφίσταμαι
   αμαι: {

@@ -4,6 +4,7 @@ import { getCommonCount, type CommonCounts } from '../studyOrder/commonCount';
 import { orderStudyForms } from '../studyOrder/orderStudyForms';
 import type { InflectedForm, StudyForm } from '../types';
 import { getMainWord, matchesAnySelector, matchesSelector } from './cells';
+import { findPrincipalParts } from './citation';
 import type { Lemma } from './lexicon/readLemmas';
 import { getSlotShare, getVoiceShare } from './slotShares';
 
@@ -35,7 +36,6 @@ export interface RankedParadigm {
   rank: number;
   forms: InflectedForm[];
   citationForm: InflectedForm;
-  principalParts: InflectedForm[];
 }
 
 function getFormShare({ features }: InflectedForm, lemma: Lemma): number {
@@ -46,7 +46,7 @@ function getFormShare({ features }: InflectedForm, lemma: Lemma): number {
 }
 
 function isCommonPrincipalPart({ features }: InflectedForm, lemma: Lemma): boolean {
-  if (features.mood === 'participle') return !matchesAnySelector(features, lemma.rareCells);
+  if (features.mood === 'participle') return true;
   return getVoiceShare(features, lemma.passivePercent) >= MINIMUM_VOICE_SHARE;
 }
 
@@ -54,8 +54,10 @@ function isCommonPrincipalPart({ features }: InflectedForm, lemma: Lemma): boole
  * Pools the shares of the forms that have one main word on one of them: the citation form, a
  * principal part, or else the most frequent.
  */
-function poolShares(paradigm: RankedParadigm): Map<InflectedForm, number> {
-  const { lemma, forms, citationForm, principalParts } = paradigm;
+function poolShares(
+  { lemma, forms, citationForm }: RankedParadigm,
+  principalParts: InflectedForm[],
+): Map<InflectedForm, number> {
   const repeatedFraction =
     lemma.partOfSpeech === 'verb' ? REPEATED_VERB_FORM_FRACTION : REPEATED_NOMINAL_FORM_FRACTION;
   const entries = forms
@@ -80,24 +82,33 @@ function poolShares(paradigm: RankedParadigm): Map<InflectedForm, number> {
   return new Map(entries.map(({ form, share }) => [form, share]));
 }
 
-/** The count for the lemma's rank, but at most one form per word other than the headword. */
-function countCommonForms({ lemma, rank, forms }: RankedParadigm): number {
-  const words = forms
+/** The count for `rank`, but at most one per word of `candidateForms` other than the headword. */
+function countCommonForms(
+  { lemma, rank }: RankedParadigm,
+  candidateForms: InflectedForm[],
+): number {
+  const words = candidateForms
     .filter(({ features }) => features.case !== 'vocative')
-    .map(({ text }) => getMainWord(text));
-  const wordCount = new Set(words).size - 1;
+    .map(({ text }) => getMainWord(text))
+    .filter((word) => word !== lemma.headword);
+  const wordCount = new Set(words).size;
   return Math.min(getCommonCount(COMMON_COUNTS[lemma.partOfSpeech], rank), wordCount);
 }
 
 /** Returns the forms in new-card order, with the common ones marked. */
 export function selectCommonForms(paradigm: RankedParadigm): StudyForm[] {
-  const { lemma, forms, citationForm, principalParts } = paradigm;
-  const shares = poolShares(paradigm);
+  const { lemma, forms, citationForm } = paradigm;
+  const candidateForms = forms.filter(
+    ({ features }) => !matchesAnySelector(features, lemma.rareCells),
+  );
+  // Where the first and second persons are rare, the third teaches the stem: συνεχίστηκε.
+  const principalParts = findPrincipalParts(candidateForms);
+  const shares = poolShares(paradigm, principalParts);
   const commonParts = principalParts.filter((part) => isCommonPrincipalPart(part, lemma));
   return orderStudyForms(forms, {
     headword: lemma.headword,
     getWeight: (form) => shares.get(form) ?? 0,
-    commonCount: countCommonForms(paradigm),
+    commonCount: countCommonForms(paradigm, candidateForms),
     citationFeatures: citationForm.features,
     isAlwaysCommon: (form) =>
       commonParts.includes(form) || matchesAnySelector(form.features, lemma.commonCells),

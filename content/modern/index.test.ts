@@ -227,8 +227,19 @@ describe('common forms', () => {
   it.each([
     ['θέλω', 'θελήσατε'],
     ['κάνω', 'καμωμένος'],
+    ['συνεχίζω', 'συνεχίστηκα'],
+    ['γνώμη', 'γνωμών'],
+    ['διάφορος', 'διάφορης'],
   ])('excludes a cell that the row of %s marks as rare', (headword, rareText) => {
     expect(getCommonTexts(headword)).not.toContain(rareText);
+  });
+
+  it('replaces a rare principal part with its third person', () => {
+    expect(getCommonTexts('συνεχίζω')).toContain('συνεχίστηκε');
+  });
+
+  it('adds no duplicate spelling for a rare cell of a noun', () => {
+    expect(getCommonTexts('γνώμη')).toEqual(['γνώμες', 'γνώμης']);
   });
 
   it('includes a cell that the row marks as common', () => {

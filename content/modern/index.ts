@@ -16,11 +16,10 @@ function findCitationForm(forms: InflectedForm[], { headword, location }: Lemma)
 function generateParadigm(lemma: Lemma, rank: number): Paradigm {
   const forms = convertCellsToForms(lemma.generateCells());
   const citationForm = findCitationForm(forms, lemma);
-  const principalParts = findPrincipalParts(forms);
   return {
-    forms: selectCommonForms({ lemma, rank, forms, citationForm, principalParts }),
+    forms: selectCommonForms({ lemma, rank, forms, citationForm }),
     citationSuffix: formatCitationSuffix(forms, citationForm, lemma.gender),
-    principalParts: principalParts.map(({ text }) => text),
+    principalParts: findPrincipalParts(forms).map(({ text }) => text),
   };
 }
 

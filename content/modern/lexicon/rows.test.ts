@@ -15,6 +15,7 @@ function parseNounRow(columns) {
     overrides: '',
     unusedCells: '',
     commonCells: '',
+    rareCells: '',
     gloss: 'brother',
     usage: '',
     etymology: '',

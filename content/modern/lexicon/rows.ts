@@ -45,6 +45,7 @@ const INFLECTED_ROW = UNINFLECTED_ROW.extend({
   overrides: defineListColumn(parseOverride),
   unusedCells: defineListColumn(parseSelector),
   commonCells: defineListColumn(parseSelector),
+  rareCells: defineListColumn(parseSelector),
 });
 
 const NOMINAL_ROW = INFLECTED_ROW.extend({
@@ -70,7 +71,6 @@ export const ADJECTIVE_ROW = NOMINAL_ROW.extend({
 
 export const VERB_ROW = INFLECTED_ROW.extend({
   otherGlosses: z.string(),
-  rareCells: defineListColumn(parseSelector),
   present: definePrincipalPartColumn(ACTIVE_CONJUGATIONS),
   perfective: definePrincipalPartColumn(PERFECTIVE_ENDINGS),
   passivePresent: definePrincipalPartColumn(PASSIVE_CONJUGATIONS),

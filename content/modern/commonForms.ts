@@ -31,7 +31,7 @@ const MINIMUM_VOICE_SHARE = 0.1;
 /** The fraction of its share that a cell keeps for each selector of `rareCells` that it matches. */
 const RARE_CELL_FRACTION = 0.03;
 
-export interface RankedParadigm {
+interface RankedParadigm {
   lemma: Lemma;
   rank: number;
   forms: InflectedForm[];

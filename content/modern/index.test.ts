@@ -83,6 +83,30 @@ describe('declined words', () => {
   });
 
   it.each([
+    ['ζημιά', 'gen.pl', ['ζημιών']],
+    ['ουράνιο', 'gen.sg', ['ουρανίου']],
+    ['κονδύλι', 'gen.pl', ['κονδυλίων', 'κονδυλιών']],
+    ['λάτρης', 'gen.sg', ['λάτρη']],
+    ['βράχος', 'nom.pl', ['βράχοι', 'βράχια']],
+    ['άγιος', 'nom.sg.f', ['αγία', 'άγια']],
+  ])('lists only the standard spellings of %s in the %s', (headword, slotCode, expectedTexts) => {
+    const { text, alternatives } = getForm(headword, slotCode);
+
+    expect([text, ...alternatives]).toEqual(expectedTexts);
+  });
+
+  it.each([
+    ['κότα', 'gen.pl'],
+    ['τσέλο', 'gen.pl'],
+    ['λόγια', 'gen.pl'],
+    ['χάλι', 'gen.sg'],
+    ['παιδάκι', 'gen.sg'],
+    ['θέα', 'nom.pl'],
+  ])('%s has no %s', (headword, slotCode) => {
+    expect(getForm(headword, slotCode)).toBeUndefined();
+  });
+
+  it.each([
     ['θάλασσα', 'η'],
     ['γιατρός', 'ο/η'],
     ['ταξί', 'το'],

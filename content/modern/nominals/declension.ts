@@ -13,7 +13,7 @@ const CASES = ['nominative', 'genitive', 'accusative', 'vocative'] as const;
 type CaseEnding = string | { text: string; stress: 'mobile' | 'penult' };
 
 /** The endings of each case, the primary one first. */
-export type CaseEndings = Record<(typeof CASES)[number], CaseEnding[]>;
+type CaseEndings = Record<(typeof CASES)[number], CaseEnding[]>;
 export type Declension = Record<GrammaticalNumber, CaseEndings>;
 
 export function markMobile(text: string): CaseEnding {
@@ -48,7 +48,7 @@ function attachCaseEnding(
   return stressRules.map((stressRule) => attachEnding(stem, ending.text, stressRule));
 }
 
-export interface DeclinedStem {
+interface DeclinedStem {
   stem: string;
   declension: Declension;
 }

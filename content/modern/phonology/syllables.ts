@@ -1,7 +1,7 @@
 import { GLIDE_MARK } from '@/lib/greek/diacritics';
 
 /** The vowel letter or digraph at the center of a syllable. */
-export interface Nucleus {
+interface Nucleus {
   text: string;
   /** Index in the word of the letter that takes the accent: the second letter of a digraph. */
   accentIndex: number;

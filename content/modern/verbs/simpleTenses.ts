@@ -35,7 +35,7 @@ export interface Verb {
 
 export const PRESENT = { tense: 'present', mood: 'indicative' } as const;
 export const IMPERFECT = { tense: 'imperfect', mood: 'indicative' } as const;
-export const AORIST = { tense: 'aorist', mood: 'indicative' } as const;
+const AORIST = { tense: 'aorist', mood: 'indicative' } as const;
 /** The perfective non-past (γράψω), which is never used without a particle. */
 export const DEPENDENT = { tense: 'aorist', mood: 'subjunctive' } as const;
 

@@ -2,7 +2,7 @@ import type { PartOfSpeech } from '@/lib/grammar/categories';
 
 import { readMirrorFile } from '../../sources/mirror';
 import type { LexiconEntry, VerificationResult } from '../../types';
-import { createVerificationResult } from '@/content/verificationResult';
+import { createVerificationResult } from '../../verificationResult';
 import { getMainWord } from '../cells';
 import { readLemmas, type Lemma } from '../lexicon/readLemmas';
 import { findAccentViolation } from './accentRules';

@@ -43,8 +43,10 @@ describe('compareCells', () => {
     ['gen.sg', 'πολής', 'mismatch'],
     ['nom.pl', 'πόλεις', 'mismatch'],
     ['gen.pl', 'πόλεων', 'unused'],
-  ])('classifies the reference cell %s %s as %s', (slotCode, word, outcome) => {
-    expect(compareCells('πόλη', cells, new Map([[slotCode, [word]]]))).toMatchObject([{ outcome }]);
+  ])('classifies the reference cell %s %s as %s', (slotCode, word, expectedOutcome) => {
+    const table = new Map([[slotCode, [word]]]);
+
+    expect(compareCells('πόλη', cells, table)).toMatchObject([{ outcome: expectedOutcome }]);
   });
 
   it('compares the one form of an indeclinable word with every cell', () => {

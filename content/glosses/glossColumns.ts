@@ -1,6 +1,13 @@
 import { OTHER_SENSE_KEYS, type OtherSenseKey } from '@/lib/glosses/glossInflections';
 
-const USAGE_FLAGS = ['intransitive', 'stative', 'impersonal', 'mass', 'plural'] as const;
+const USAGE_FLAGS = [
+  'intransitive',
+  'stative',
+  'impersonal',
+  'futurate',
+  'mass',
+  'plural',
+] as const;
 export type UsageFlag = (typeof USAGE_FLAGS)[number];
 
 export const SENSE_SEPARATOR = ', ';

@@ -21,6 +21,7 @@ function createSense(gloss: string, flags: UsageFlag[]): VerbSense {
   const sense: VerbSense = { ...conjugateVerb(base) };
   if (complementWords.length > 0) sense.complement = complementWords.join(' ');
   if (flags.includes('impersonal')) sense.isImpersonal = true;
+  if (flags.includes('futurate')) sense.isFuturate = true;
   if (isCopula || flags.includes('stative') || ENGLISH_EXCEPTIONS.stativeVerbs.has(phrase)) {
     sense.isStative = true;
   }

@@ -15,6 +15,8 @@ export interface VerbSense extends VerbForms {
   isIntransitive?: true;
   isStative?: true;
   isImpersonal?: true;
+  /** Set if the present indicative has future meaning: εἶμι "I will go". */
+  isFuturate?: true;
 }
 
 export const OTHER_SENSE_KEYS = [

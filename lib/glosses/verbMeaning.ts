@@ -80,6 +80,11 @@ function findPresentMeaningSense(verb: VerbInflections, features: Features): Ver
 export function resolveVerbMeaning(verb: VerbInflections, features: Features): VerbMeaning {
   const { tense = 'present', voice = 'active', variant } = features;
 
+  const { main } = verb.senses;
+  if (main.isFuturate && tense === 'present' && features.mood === 'indicative') {
+    return { ...createActiveMeaning(main), tense: 'future' };
+  }
+
   const presentMeaningTense = PRESENT_MEANING_TENSES[tense];
   const presentMeaningSense = findPresentMeaningSense(verb, features);
   if (presentMeaningTense && presentMeaningSense) {

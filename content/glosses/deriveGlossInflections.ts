@@ -2,7 +2,7 @@ import type { GlossInflections } from '@/lib/glosses/glossInflections';
 import { FEATURE_NAMES, type Features } from '@/lib/grammar/features';
 
 import type { GlossColumns, LexiconEntry } from '../types';
-import { getFirstSense, parseUsage } from './glossColumns';
+import { findPluralSense, getFirstSense, parseUsage } from './glossColumns';
 import { deriveAdjectiveInflections, deriveNounInflections } from './nominalInflections';
 import { derivePronounInflections, isDeterminer } from './pronounInflections';
 import { deriveVerbInflections } from './verbInflections';
@@ -22,7 +22,10 @@ export function deriveGlossInflections(
 
   if (cells.every(isFeatureless)) return { kind: 'uninflected', text: gloss };
   if (partOfSpeech === 'verb') return deriveVerbInflections(headword, entry, cells);
-  if (partOfSpeech === 'noun') return deriveNounInflections(sense, flags);
+  if (partOfSpeech === 'noun') {
+    const plural = findPluralSense(gloss);
+    return plural ? { kind: 'noun', singular: sense, plural } : deriveNounInflections(sense, flags);
+  }
   if (partOfSpeech === 'pronoun' || partOfSpeech === 'article' || isDeterminer(sense)) {
     return derivePronounInflections(gloss);
   }

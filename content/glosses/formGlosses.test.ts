@@ -2,6 +2,7 @@ import { composeFormGloss } from '@/lib/glosses/composeFormGloss';
 import { FEATURE_NAMES, FEATURE_VALUES } from '@/lib/grammar/features';
 
 import { deriveGlossInflections } from './deriveGlossInflections';
+import { removeGovernedCases } from './glossColumns';
 
 /** Parses feature values separated by spaces, such as "aorist active third plural". */
 function parseFeatures(description) {
@@ -74,6 +75,7 @@ const LEXICON = {
     παῖς: nominal('noun', 'child'),
     πᾶς: nominal('adjective', 'all, every'),
     πολύς: nominal('adjective', 'much, many'),
+    πρέσβυς: nominal('noun', 'old man, ambassadors (pl.)'),
     ῥάκος: nominal('noun', 'piece of cloth'),
     τίς: nominal('pronoun', 'who, what'),
     τριακόσιοι: nominal('adjective', 'three hundred'),
@@ -190,6 +192,8 @@ describe('Ancient form glosses', () => {
     ['παῖς', 'dative plural', 'to the children'],
     ['λόγος', 'accusative plural', 'words'],
     ['ῥάκος', 'nominative plural', 'pieces of cloth'],
+    ['πρέσβυς', 'accusative singular', 'old man'],
+    ['πρέσβυς', 'genitive plural', 'of the ambassadors'],
     ['χρυσός', 'genitive plural', 'of the gold'],
     ['ἱερός', 'dative singular f', 'to the holy one'],
     ['ἱερός', 'genitive plural m superlative', 'of the holiest ones'],
@@ -224,5 +228,12 @@ describe('gloss columns', () => {
     [{ otherGlosses: 'future=go' }, 'invalid otherGlosses "future=go"'],
   ])('rejects %j', (columns, expected) => {
     expect(() => deriveInflections('λύω', verb('loosen', columns))).toThrow(expected);
+  });
+
+  it.each([
+    ['with (+ gen.), after (+ acc.)', 'with, after'],
+    ['thing, money (pl.)', 'thing, money'],
+  ])('removes the grammatical labels of "%s"', (gloss, expected) => {
+    expect(removeGovernedCases(gloss)).toBe(expected);
   });
 });

@@ -20,9 +20,18 @@ export function getFirstSense(gloss: string): string {
   return splitSenses(gloss)[0] ?? gloss;
 }
 
-/** Returns `gloss` without the cases that a preposition governs, such as " (+ gen.)". */
+const PLURAL_LABEL = ' (pl.)';
+
+/** Returns the sense that a noun has in the plural: "money" for "thing, money (pl.)". */
+export function findPluralSense(gloss: string): string | undefined {
+  return splitSenses(gloss)
+    .find((sense) => sense.endsWith(PLURAL_LABEL))
+    ?.replace(PLURAL_LABEL, '');
+}
+
+/** Returns `gloss` without its governed cases, such as " (+ gen.)", and without " (pl.)". */
 export function removeGovernedCases(gloss: string): string {
-  return gloss.replace(/ \(\+ [^)]+\)/g, '');
+  return gloss.replace(/ \(\+ [^)]+\)/g, '').replace(PLURAL_LABEL, '');
 }
 
 export function parseUsage(usage: string): UsageFlag[] {

@@ -533,6 +533,7 @@ pronounNumbers:
   someone: [someone, some]
   something: [something, some things]
   such: [such a one, such ones]
+  such a thing: [such a thing, such things]
   such as this: [such as this, such as these]
   that: [that, those]
   the very one who: [the very one who, the very ones who]

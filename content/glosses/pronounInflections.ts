@@ -19,10 +19,11 @@ const GENDER_SERIES: Record<Gender, string>[] = [
   { m: 'nobody', f: 'nobody', n: 'nothing' },
 ];
 
-/** The pronouns that only their whole gloss identifies: interrogative τίς and intensive αὐτός. */
+/** The pronouns that only their whole gloss identifies: τίς, αὐτός and τοιοῦτος. */
 const GENDER_SERIES_BY_GLOSS: Record<string, Record<Gender, string>> = {
   'who, what': { m: 'who', f: 'who', n: 'what' },
   'self, same': { m: 'he himself', f: 'she herself', n: 'it itself' },
+  'such, of this kind': { m: 'such', f: 'such', n: 'such a thing' },
 };
 
 /** The personal pronouns that are also demonstratives, by their whole gloss: Modern αυτός. */

@@ -8,6 +8,8 @@ import type {
   PronounInflections,
 } from './glossInflections';
 
+type HeadNoun = 'one' | 'thing';
+
 const CASE_PREPOSITIONS: Partial<Record<Case, string>> = { genitive: 'of', dative: 'to' };
 
 const DEGREE_ADVERBS: Record<Degree, string> = { comparative: 'more', superlative: 'most' };
@@ -38,14 +40,20 @@ function inflectDegree(
   return adjective[degree] ?? `${DEGREE_ADVERBS[degree]} ${adjective.positive}`;
 }
 
+/** An Ancient neuter without a noun usually denotes a thing: τὰ ἀληθῆ, "the true things". */
+export function selectHeadNoun({ gender }: Features, language: Language): HeadNoun {
+  return language === 'ancient' && gender === 'n' ? 'thing' : 'one';
+}
+
 export function composeAdjectiveGloss(
   adjective: Omit<AdjectiveInflections, 'kind'>,
   features: Features,
   language: Language,
+  headNoun = selectHeadNoun(features, language),
 ): string {
   const { degree, number } = features;
   const modifier = degree ? inflectDegree(adjective, degree, language) : adjective.positive;
-  const head = number === 'plural' ? 'ones' : 'one';
+  const head = number === 'plural' ? `${headNoun}s` : headNoun;
   const nounPhrase = adjective.isPostpositive ? `${head} ${modifier}` : `${modifier} ${head}`;
   return markCase(nounPhrase, features, language);
 }

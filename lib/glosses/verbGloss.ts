@@ -9,7 +9,7 @@ import type {
 } from '@/lib/grammar/features';
 
 import type { VerbInflections } from './glossInflections';
-import { composeAdjectiveGloss } from './nominalGloss';
+import { composeAdjectiveGloss, selectHeadNoun } from './nominalGloss';
 import { resolveVerbMeaning, type VerbMeaning } from './verbMeaning';
 import { BE, composeVerbPhrase, type Construction } from './verbPhrase';
 
@@ -140,14 +140,22 @@ function findResultState({ senses }: VerbInflections): string | undefined {
 function composeParticiple(verb: VerbInflections, features: Features, language: Language): string {
   const isResultative = language === 'modern' && features.tense === 'perfect' && features.case;
   const resultState = isResultative ? findResultState(verb) : undefined;
-  const phrase =
-    resultState ?? composePredicate(resolveVerbMeaning(verb, features), 'participle', features);
+  const meaning = resolveVerbMeaning(verb, features);
+  const phrase = resultState ?? composePredicate(meaning, 'participle', features);
 
   const { case: grammaticalCase = 'nominative' } = features;
   if (grammaticalCase === 'nominative' || grammaticalCase === 'accusative') return phrase;
+  // An agent is no thing, whatever its gender: τῶν λεγόντων, but τῶν λεγομένων.
+  const hasAgentSubject = meaning.diathesis !== 'passive' && !meaning.sense.isImpersonal;
+  const headNoun = hasAgentSubject ? 'one' : selectHeadNoun(features, language);
   return resultState && !resultState.includes(' ')
     ? composeAdjectiveGloss({ positive: phrase }, features, language)
-    : composeAdjectiveGloss({ positive: phrase, isPostpositive: true }, features, language);
+    : composeAdjectiveGloss(
+        { positive: phrase, isPostpositive: true },
+        features,
+        language,
+        headNoun,
+      );
 }
 
 export function composeVerbGloss(

@@ -78,7 +78,7 @@
 δόρυ:
   singular:
     genitive: δόρατ-ος / δορ-ός
-    dative: δόρατ-ι / δορ-ί
+    dative: δόρατ-ι / δορ-ί / δόρ-ει
 
 πόσις:
   singular:

@@ -5,6 +5,7 @@
 #
 # - `past` is the imperfect, the aorist indicative or the pluperfect.
 # - A hyphen precedes the ending, and " / " separates variants, the primary one first.
+# - An empty cell is not in use.
 # - A form without an accent is recessive: εἰ-μι gives εἶμι and ἄπειμι. A form with an accent keeps
 #   it, except that an oxytone recedes in compounds: λαβέ, but ἀπόλαβε.
 # - The stem of a participle that is all ending (ὤν, εἵς) is its combining breathing mark.
@@ -382,6 +383,9 @@
 λέγω:
   aor2.act: *say
 
+λέγω4: # For a contracting προ, since προερῶ has no augment to contract with
+  aor2.act: *say
+
 φέρω: # Outside the first person singular, the indicative has α
   aor.act:
     past:
@@ -396,10 +400,22 @@
     imperative:
       singular: { second: σχ-ές }
 
-ἔχω2:
+ἔχω2: &hold
   aor.act:
     imperative:
       singular: { second: σχ-ές }
+
+ἔχω3: *hold # Compounds without the future -σχήσω
+
+ὀφείλω: # ὤφελον has only an indicative
+  aor2.act:
+    subjunctive: &unused
+      singular: { first: '', second: '', third: '' }
+      plural: { first: '', second: '', third: '' }
+    optative: *unused
+    imperative: *unused
+    infinitive: ''
+    participles: []
 
 ἀμπέχω: # The accent cannot precede the second augment (Smyth 426)
   pres.act:

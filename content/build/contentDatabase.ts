@@ -9,8 +9,10 @@ import { resolveEtymologies } from '../etymology/resolveEtymologies';
 import { CONTENT_DATE } from './contentVersion';
 import { LemmaWriter } from './lemmaWriter';
 import type { RankedLemma } from './rankedLemmas';
+import { RowBuffer } from './rowBuffer';
 
-const PROGRESS_INTERVAL = 2_000;
+const LEMMAS_PER_BATCH = 40;
+const PROGRESS_INTERVAL = 50 * LEMMAS_PER_BATCH;
 
 /** Returns a complete content database without dictionary definitions or audio keys. */
 export async function createContentDatabase(
@@ -29,28 +31,20 @@ export async function createContentDatabase(
     CONTENT_DATE,
   ]);
 
-  const lemmaWriter = new LemmaWriter(database);
-  for (const [index, lemma] of lemmas.entries()) {
-    try {
-      lemmaWriter.writeLemma(lemma, etymologiesById.get(lemma.entry.id));
-    } catch (error) {
-      throw addLocation(error, lemma.entry.location);
-    }
-    if ((index + 1) % PROGRESS_INTERVAL === 0) {
-      onProgress?.(index + 1);
+  const rowBuffer = new RowBuffer(database);
+  const lemmaWriter = new LemmaWriter(rowBuffer, etymologiesById);
+  for (let startIndex = 0; startIndex < lemmas.length; startIndex += LEMMAS_PER_BATCH) {
+    const endIndex = Math.min(startIndex + LEMMAS_PER_BATCH, lemmas.length);
+    lemmaWriter.writeLemmas(lemmas.slice(startIndex, endIndex));
+    rowBuffer.flush();
+    if (endIndex % PROGRESS_INTERVAL === 0) {
+      onProgress?.(endIndex);
       // Yields to the event loop, so that a failed background task stops the build early.
       await setImmediate();
     }
   }
   database.run('COMMIT');
   return database;
-}
-
-function addLocation(error: unknown, location: string): Error {
-  const message = error instanceof Error ? error.message : String(error);
-  return new Error(message.startsWith(location) ? message : `${location}: ${message}`, {
-    cause: error,
-  });
 }
 
 const LEMMA_ID_CONDITION = 'lemma_key = (SELECT lemma_key FROM lemmas WHERE lemma_id = ?)';

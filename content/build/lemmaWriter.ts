@@ -1,5 +1,3 @@
-import type { Database, Statement } from 'sql.js';
-
 import type { Etymology } from '@/lib/lexicon/etymology';
 
 import { createGlossDefinitions } from '../dictionaries/loadDefinitions';
@@ -7,10 +5,17 @@ import { deriveGlossInflections, isFeatureless } from '../glosses/deriveGlossInf
 import { transcribeToIpa } from '../ipa/transcribe';
 import { GREEK_TEXT_PATTERN } from '../lexicon/readTable';
 import { isSpelledLikeHeadword } from '../studyOrder/orderStudyForms';
-import type { StudyForm } from '../types';
+import type { Paradigm, StudyForm } from '../types';
 import type { RankedLemma } from './rankedLemmas';
+import type { RowBuffer, RowInserter } from './rowBuffer';
 import { SearchIndexWriter } from './searchIndexWriter';
 import { SlotWriter } from './slotWriter';
+
+interface InflectedLemma extends RankedLemma {
+  paradigm: Paradigm;
+  /** The forms whose shares count toward the lemma instead of a card. */
+  citationForms: StudyForm[];
+}
 
 const BASIS_POINTS_PER_UNIT = 10_000;
 
@@ -38,42 +43,101 @@ function validateForms(lemmaId: string, forms: StudyForm[]): void {
   }
 }
 
-/** Writes every row that follows from one lexicon entry. The definition is the entry's own gloss. */
+function addLocation(error: unknown, location: string): Error {
+  const message = error instanceof Error ? error.message : String(error);
+  return new Error(message.startsWith(location) ? message : `${location}: ${message}`, {
+    cause: error,
+  });
+}
+
+/** Returns the result of `step` for each lemma. An error names the location of the lemma's row. */
+function runStep<Lemma extends RankedLemma, Result>(
+  lemmas: Lemma[],
+  step: (lemma: Lemma) => Result,
+): Result[] {
+  return lemmas.map((lemma) => {
+    try {
+      return step(lemma);
+    } catch (error) {
+      throw addLocation(error, lemma.entry.location);
+    }
+  });
+}
+
+/** Writes every row that follows from a lexicon entry. The definition is the entry's own gloss. */
 export class LemmaWriter {
   private readonly slotWriter: SlotWriter;
   private readonly searchIndexWriter: SearchIndexWriter;
-  private readonly insertLemma: Statement;
-  private readonly insertDetails: Statement;
-  private readonly insertForm: Statement;
+  private readonly insertLemma: RowInserter;
+  private readonly insertDetails: RowInserter;
+  private readonly insertForm: RowInserter;
 
-  constructor(database: Database) {
-    this.slotWriter = new SlotWriter(database);
-    this.searchIndexWriter = new SearchIndexWriter(database);
-    this.insertLemma = database.prepare(
-      `INSERT INTO lemmas (lemma_key, lemma_id, language, frequency_rank, frequency_per_million,
-         headword, part_of_speech, gender, gloss, gloss_inflections, citation_share_basis_points)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    );
-    this.insertDetails = database.prepare(
-      `INSERT INTO lemma_details (lemma_key, citation_suffix, principal_parts, ipa, etymology,
-         definitions)
-       VALUES (?, ?, ?, ?, ?, ?)`,
-    );
-    this.insertForm = database.prepare(
-      `INSERT INTO forms (lemma_key, slot_key, study_order, text, alternatives, ending_index,
-         is_common, share_basis_points)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    );
+  constructor(
+    rowBuffer: RowBuffer,
+    private readonly etymologiesById: Map<string, Etymology>,
+  ) {
+    this.slotWriter = new SlotWriter(rowBuffer);
+    this.searchIndexWriter = new SearchIndexWriter(rowBuffer);
+    this.insertLemma = rowBuffer.prepareInsert('INSERT INTO lemmas', [
+      'lemma_key',
+      'lemma_id',
+      'language',
+      'frequency_rank',
+      'frequency_per_million',
+      'headword',
+      'part_of_speech',
+      'gender',
+      'gloss',
+      'gloss_inflections',
+      'citation_share_basis_points',
+    ]);
+    this.insertDetails = rowBuffer.prepareInsert('INSERT INTO lemma_details', [
+      'lemma_key',
+      'citation_suffix',
+      'principal_parts',
+      'ipa',
+      'etymology',
+      'definitions',
+    ]);
+    this.insertForm = rowBuffer.prepareInsert('INSERT INTO forms', [
+      'lemma_key',
+      'slot_key',
+      'study_order',
+      'text',
+      'alternatives',
+      'ending_index',
+      'is_common',
+      'share_basis_points',
+    ]);
   }
 
-  writeLemma(lemma: RankedLemma, etymology: Etymology | undefined): void {
-    const { lemmaKey, frequencyRank, entry } = lemma;
-    const { forms, citationSuffix, principalParts } = entry.generateParadigm();
-    validateForms(entry.id, forms);
-    const cells = forms.map((form) => form.features);
-    const citationForms = forms.filter((form) => countsAsCitation(form, entry.headword));
+  /**
+   * Runs each step for all `lemmas` before the next step. The code and tables of a step then stay
+   * in the processor's cache, which is much faster than running all steps for one lemma at a time.
+   */
+  writeLemmas(lemmas: RankedLemma[]): void {
+    const inflectedLemmas = runStep(lemmas, (lemma) => this.inflectLemma(lemma));
+    runStep(inflectedLemmas, (lemma) => this.writeLemma(lemma));
+    runStep(inflectedLemmas, (lemma) => this.writeDetails(lemma));
+    runStep(inflectedLemmas, (lemma) => this.writeForms(lemma));
+    runStep(lemmas, (lemma) => this.searchIndexWriter.writeTerms(lemma));
+  }
 
-    this.insertLemma.run([
+  private inflectLemma(lemma: RankedLemma): InflectedLemma {
+    const { entry } = lemma;
+    const paradigm = entry.generateParadigm();
+    validateForms(entry.id, paradigm.forms);
+    return {
+      paradigm,
+      citationForms: paradigm.forms.filter((form) => countsAsCitation(form, entry.headword)),
+      ...lemma,
+    };
+  }
+
+  private writeLemma(lemma: InflectedLemma): void {
+    const { lemmaKey, frequencyRank, entry, paradigm, citationForms } = lemma;
+    const cells = paradigm.forms.map((form) => form.features);
+    this.insertLemma([
       lemmaKey,
       entry.id,
       entry.language,
@@ -86,18 +150,25 @@ export class LemmaWriter {
       JSON.stringify(deriveGlossInflections(entry, cells)),
       convertToBasisPoints(citationForms.reduce((sum, form) => sum + form.share, 0)),
     ]);
-    this.insertDetails.run([
+  }
+
+  private writeDetails({ lemmaKey, entry, paradigm }: InflectedLemma): void {
+    const etymology = this.etymologiesById.get(entry.id);
+    this.insertDetails([
       lemmaKey,
-      citationSuffix,
-      JSON.stringify(principalParts),
+      paradigm.citationSuffix,
+      JSON.stringify(paradigm.principalParts),
       transcribeToIpa(entry.phoneticSpelling, entry.language),
       etymology ? JSON.stringify(etymology) : null,
       JSON.stringify(createGlossDefinitions(entry)),
     ]);
+  }
 
-    const slottedForms = this.slotWriter.assignSlots(entry, forms);
+  private writeForms(lemma: InflectedLemma): void {
+    const { lemmaKey, entry, paradigm, citationForms } = lemma;
+    const slottedForms = this.slotWriter.assignSlots(entry, paradigm.forms);
     for (const { form, slotKey, studyOrder } of slottedForms) {
-      this.insertForm.run([
+      this.insertForm([
         lemmaKey,
         slotKey,
         studyOrder,
@@ -109,6 +180,6 @@ export class LemmaWriter {
       ]);
     }
     this.slotWriter.writeDeckLemmas(lemma, slottedForms);
-    this.searchIndexWriter.writeLemma(lemma, slottedForms);
+    this.searchIndexWriter.writeStemsAndEndings(lemma, slottedForms);
   }
 }

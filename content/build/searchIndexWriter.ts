@@ -1,5 +1,3 @@
-import type { Database, Statement } from 'sql.js';
-
 import type { Language } from '@/lib/grammar/categories';
 import { createSearchKey } from '@/lib/greek/searchKey';
 import { getMainWord } from '@/lib/lexicon/searchMainWord';
@@ -8,6 +6,7 @@ import { removeGovernedCases, splitSenses } from '../glosses/glossColumns';
 import type { InflectedForm, LexiconEntry } from '../types';
 import { KeyRegistry } from './keyRegistry';
 import type { RankedLemma } from './rankedLemmas';
+import type { RowBuffer, RowInserter } from './rowBuffer';
 import type { SlottedForm } from './slotWriter';
 import { listTransliterations } from './transliterate';
 
@@ -77,26 +76,35 @@ function splitFormKeys(
 /** Writes `search_terms`, `search_stems` and `search_endings`. */
 export class SearchIndexWriter {
   private readonly endingSets = new KeyRegistry();
-  private readonly insertTerm: Statement;
-  private readonly insertStem: Statement;
-  private readonly insertEnding: Statement;
+  private readonly insertTerm: RowInserter;
+  private readonly insertStem: RowInserter;
+  private readonly insertEnding: RowInserter;
 
-  constructor(database: Database) {
-    this.insertTerm = database.prepare(
-      'INSERT INTO search_terms (language, term, lemma_key) VALUES (?, ?, ?)',
-    );
-    this.insertStem = database.prepare(
-      'INSERT INTO search_stems (language, stem, lemma_key, ending_set_key) VALUES (?, ?, ?, ?)',
-    );
+  constructor(rowBuffer: RowBuffer) {
+    this.insertTerm = rowBuffer.prepareInsert('INSERT INTO search_terms', [
+      'language',
+      'term',
+      'lemma_key',
+    ]);
+    this.insertStem = rowBuffer.prepareInsert('INSERT INTO search_stems', [
+      'language',
+      'stem',
+      'lemma_key',
+      'ending_set_key',
+    ]);
     // An alternative that differs from its form only in diacritics repeats a row.
-    this.insertEnding = database.prepare(
-      'INSERT OR IGNORE INTO search_endings (ending_set_key, ending, slot_key) VALUES (?, ?, ?)',
-    );
+    this.insertEnding = rowBuffer.prepareInsert('INSERT OR IGNORE INTO search_endings', [
+      'ending_set_key',
+      'ending',
+      'slot_key',
+    ]);
   }
 
-  writeLemma({ lemmaKey, entry }: RankedLemma, forms: SlottedForm[]): void {
-    for (const term of listTerms(entry)) this.insertTerm.run([entry.language, term, lemmaKey]);
+  writeTerms({ lemmaKey, entry }: RankedLemma): void {
+    for (const term of listTerms(entry)) this.insertTerm([entry.language, term, lemmaKey]);
+  }
 
+  writeStemsAndEndings({ lemmaKey, entry }: RankedLemma, forms: SlottedForm[]): void {
     const endingsByStem = new Map<string, { ending: string; slotKey: number }[]>();
     for (const { form, slotKey } of forms) {
       for (const { stem, ending } of splitFormKeys(form, entry.language)) {
@@ -109,9 +117,9 @@ export class SearchIndexWriter {
     for (const [stem, endings] of endingsByStem) {
       const signature = endings.map(({ ending, slotKey }) => ending + slotKey).join();
       const endingSetKey = this.endingSets.getOrCreateKey(signature, (key) => {
-        for (const { ending, slotKey } of endings) this.insertEnding.run([key, ending, slotKey]);
+        for (const { ending, slotKey } of endings) this.insertEnding([key, ending, slotKey]);
       });
-      this.insertStem.run([entry.language, stem, lemmaKey, endingSetKey]);
+      this.insertStem([entry.language, stem, lemmaKey, endingSetKey]);
     }
   }
 }

@@ -1,5 +1,3 @@
-import type { Database, Statement } from 'sql.js';
-
 import { DECKS, LANGUAGES, type Deck, type Language } from '@/lib/grammar/categories';
 import { FEATURE_NAMES, FEATURE_VALUES, type Features } from '@/lib/grammar/features';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
@@ -8,6 +6,7 @@ import { isFeatureless } from '../glosses/deriveGlossInflections';
 import type { LexiconEntry, StudyForm } from '../types';
 import { KeyRegistry } from './keyRegistry';
 import type { RankedLemma } from './rankedLemmas';
+import type { RowBuffer, RowInserter } from './rowBuffer';
 
 export interface SlottedForm {
   form: StudyForm;
@@ -35,30 +34,40 @@ function encodeSlot(language: Language, deck: Deck, features: Features): number 
 export class SlotWriter {
   private readonly slots = new KeyRegistry();
   private readonly slotSets = new KeyRegistry();
-  private readonly insertSlot: Statement;
-  private readonly insertSetMember: Statement;
-  private readonly insertDeckLemma: Statement;
+  private readonly insertSlot: RowInserter;
+  private readonly insertSetMember: RowInserter;
+  private readonly insertDeckLemma: RowInserter;
 
-  constructor(database: Database) {
-    this.insertSlot = database.prepare(
-      `INSERT INTO slots (slot_key, language, deck, code, features, ${FEATURE_NAMES.map((name) => `"${name}"`).join()})
-       VALUES (?, ?, ?, ?, ?, ${FEATURE_NAMES.map(() => '?').join()})`,
-    );
-    this.insertSetMember = database.prepare(
-      'INSERT INTO slot_sets (form_scope, slot_key, slot_set_key) VALUES (?, ?, ?)',
-    );
-    this.insertDeckLemma = database.prepare(
-      `INSERT INTO deck_lemmas (language, deck, form_scope, frequency_rank, lemma_key, slot_set_key,
-         form_count)
-       VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    );
+  constructor(rowBuffer: RowBuffer) {
+    this.insertSlot = rowBuffer.prepareInsert('INSERT INTO slots', [
+      'slot_key',
+      'language',
+      'deck',
+      'code',
+      'features',
+      ...FEATURE_NAMES,
+    ]);
+    this.insertSetMember = rowBuffer.prepareInsert('INSERT INTO slot_sets', [
+      'form_scope',
+      'slot_key',
+      'slot_set_key',
+    ]);
+    this.insertDeckLemma = rowBuffer.prepareInsert('INSERT INTO deck_lemmas', [
+      'language',
+      'deck',
+      'form_scope',
+      'frequency_rank',
+      'lemma_key',
+      'slot_set_key',
+      'form_count',
+    ]);
   }
 
   private getOrCreateSlotKey(entry: LexiconEntry, deck: Deck, cell: Features): number {
     const features = deck === 'noun' ? { ...cell, gender: entry.gender ?? undefined } : cell;
     return this.slots.getOrCreateKey(encodeSlot(entry.language, deck, features), (key) => {
       const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
-      this.insertSlot.run([
+      this.insertSlot([
         key,
         entry.language,
         deck,
@@ -72,7 +81,7 @@ export class SlotWriter {
   private getOrCreateSlotSetKey(formScope: string, forms: SlottedForm[]): number {
     const slotKeys = forms.map(({ slotKey }) => slotKey);
     return this.slotSets.getOrCreateKey(`${formScope} ${slotKeys.join()}`, (key) => {
-      for (const slotKey of slotKeys) this.insertSetMember.run([formScope, slotKey, key]);
+      for (const slotKey of slotKeys) this.insertSetMember([formScope, slotKey, key]);
     });
   }
 
@@ -97,7 +106,7 @@ export class SlotWriter {
       for (const deck of DECKS) {
         const deckForms = scopeForms.filter((form) => form.deck === deck);
         if (deckForms.length === 0) continue;
-        this.insertDeckLemma.run([
+        this.insertDeckLemma([
           entry.language,
           deck,
           formScope,

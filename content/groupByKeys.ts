@@ -1,3 +1,5 @@
+import { getOrCreateValue } from './memoize';
+
 /** Maps each key to the items for which `getKeys` returns it, in the order of `items`. */
 export function groupByKeys<Item>(
   items: Item[],
@@ -6,9 +8,7 @@ export function groupByKeys<Item>(
   const itemsByKey = new Map<string, Item[]>();
   for (const item of items) {
     for (const key of new Set(getKeys(item))) {
-      const group = itemsByKey.get(key) ?? [];
-      group.push(item);
-      itemsByKey.set(key, group);
+      getOrCreateValue(itemsByKey, key, () => []).push(item);
     }
   }
   return itemsByKey;

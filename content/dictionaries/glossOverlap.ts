@@ -26,7 +26,7 @@ export function measureGlossOverlap(gloss: string, text: string): number {
   const contentWords = glossWords.filter((word) => !STOP_WORDS.has(word));
   const significantWords = contentWords.length > 0 ? contentWords : glossWords;
   // LSJ hyphenates compounds that are now one word, such as "to-day".
-  const textWords = [...splitWords(text), ...splitWords(text.replaceAll('-', ''))];
+  const textWords = splitWords(text.includes('-') ? `${text} ${text.replaceAll('-', '')}` : text);
   const matchCount = significantWords
     .map(getStem)
     .filter((stem) =>

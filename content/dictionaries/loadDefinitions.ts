@@ -1,4 +1,4 @@
-import type { Language } from '@/lib/grammar/categories';
+import { LANGUAGES, type Language } from '@/lib/grammar/categories';
 import type { Definition, DefinitionSource, Sense } from '@/lib/lexicon/definitions';
 
 import {
@@ -25,11 +25,24 @@ export interface LoadedDefinitions {
   hasDictionaries: boolean;
 }
 
-const LSJ_REPOSITORY = 'helmadik/LSJLogeion';
-const WIKTIONARY_REPOSITORY = 'threedlite/classicsviewer';
-const DICTIONARY_SOURCES: Record<Language, DefinitionSource> = {
-  ancient: 'LSJ',
-  modern: 'Wiktionary',
+interface DictionarySource {
+  source: DefinitionSource;
+  repository: string;
+  createDictionary: (files: Buffer[]) => Dictionary;
+}
+
+const DICTIONARY_SOURCES: Record<Language, DictionarySource> = {
+  ancient: {
+    source: 'LSJ',
+    repository: 'helmadik/LSJLogeion',
+    createDictionary: createLsjDictionary,
+  },
+  modern: {
+    source: 'Wiktionary',
+    repository: 'threedlite/classicsviewer',
+    createDictionary: ([pagesJson]) =>
+      createWiktionaryDictionary(JSON.parse(String(pagesJson)) as Record<string, string>),
+  },
 };
 
 /** Returns the definitions of a lemma that no dictionary defines. */
@@ -37,33 +50,13 @@ export function createGlossDefinitions({ gloss }: Pick<LexiconEntry, 'gloss'>): 
   return [{ level: 1, text: gloss, source: 'Deltos' }];
 }
 
-/** Returns null if the files are unavailable and the build is not a release. */
-async function openDictionaries({
-  isRelease,
-  readFile = readPinnedFile,
-}: DefinitionOptions): Promise<Record<Language, Dictionary> | null> {
-  async function readRepository(repository: string): Promise<Buffer[]> {
-    const contents: Buffer[] = [];
-    for (const file of listPinnedFiles(repository)) contents.push(await readFile(file));
-    return contents;
-  }
-
-  try {
-    const lsjFiles = await readRepository(LSJ_REPOSITORY);
-    const [wiktionaryJson = ''] = await readRepository(WIKTIONARY_REPOSITORY);
-    return {
-      ancient: createLsjDictionary(lsjFiles),
-      modern: createWiktionaryDictionary(
-        JSON.parse(wiktionaryJson.toString()) as Record<string, string>,
-      ),
-    };
-  } catch (error) {
-    if (isRelease || !(error instanceof SourceUnavailableError)) throw error;
-    console.warn(
-      `${error.message}\nThis development build uses the lexicon's glosses as definitions. For LSJ and Wiktionary, connect to the network or set DELTOS_SOURCES_DIRECTORY.`,
-    );
-    return null;
-  }
+async function openDictionary(
+  { repository, createDictionary }: DictionarySource,
+  { readFile = readPinnedFile }: DefinitionOptions,
+): Promise<Dictionary> {
+  const files: Buffer[] = [];
+  for (const file of listPinnedFiles(repository)) files.push(await readFile(file));
+  return createDictionary(files);
 }
 
 function findSenses(
@@ -82,19 +75,42 @@ function findSenses(
   return senses;
 }
 
+async function lookUpEntries(
+  entries: LexiconEntry[],
+  dictionarySource: DictionarySource,
+  options: DefinitionOptions,
+): Promise<[id: string, definitions: Definition[]][]> {
+  const { source } = dictionarySource;
+  const overrides = readOverrides();
+  const dictionary = await openDictionary(dictionarySource, options);
+  return entries.map((entry) => {
+    const senses = findSenses(entry, dictionary, overrides.get(entry.id));
+    const definitions = senses.map(({ level, text }) => ({ level, text, source }));
+    return [entry.id, definitions.length > 0 ? definitions : createGlossDefinitions(entry)];
+  });
+}
+
 /** Looks up `entries` of both languages. In a release build, unavailable sources are an error. */
 export async function loadDefinitions(
   entries: LexiconEntry[],
   options: DefinitionOptions,
 ): Promise<LoadedDefinitions> {
-  const overrides = readOverrides();
-  const dictionaries = await openDictionaries(options);
-  const definitionsById = new Map<string, Definition[]>();
-  for (const entry of entries) {
-    const { id, language } = entry;
-    const senses = dictionaries ? findSenses(entry, dictionaries[language], overrides.get(id)) : [];
-    const definitions = senses.map((sense) => ({ ...sense, source: DICTIONARY_SOURCES[language] }));
-    definitionsById.set(id, definitions.length > 0 ? definitions : createGlossDefinitions(entry));
+  try {
+    const results = [];
+    // One language at a time, so that only one dictionary is in memory.
+    for (const language of LANGUAGES) {
+      const languageEntries = entries.filter((entry) => entry.language === language);
+      results.push(await lookUpEntries(languageEntries, DICTIONARY_SOURCES[language], options));
+    }
+    return { definitionsById: new Map(results.flat()), hasDictionaries: true };
+  } catch (error) {
+    if (options.isRelease || !(error instanceof SourceUnavailableError)) throw error;
+    console.warn(
+      `${error.message}\nThis development build uses the lexicon's glosses as definitions. For LSJ and Wiktionary, connect to the network or set DELTOS_SOURCES_DIRECTORY.`,
+    );
+    const definitionsById = new Map(
+      entries.map((entry) => [entry.id, createGlossDefinitions(entry)]),
+    );
+    return { definitionsById, hasDictionaries: false };
   }
-  return { definitionsById, hasDictionaries: dictionaries !== null };
 }

@@ -48,10 +48,12 @@ function scoreCandidate(
  * only if it shares a word with `gloss`.
  */
 export function selectCandidate(candidates: Candidate[], gloss: string): Sense[] {
-  const [best] = candidates
-    .filter(({ senses, matchKind }) =>
-      matchKind === 'tentative' ? measureSenseOverlap(gloss, senses) > 0 : senses.length > 0,
-    )
+  const qualifiedCandidates = candidates.filter(({ senses, matchKind }) =>
+    matchKind === 'tentative' ? measureSenseOverlap(gloss, senses) > 0 : senses.length > 0,
+  );
+  if (qualifiedCandidates.length < 2) return qualifiedCandidates[0]?.senses ?? [];
+
+  const [best] = qualifiedCandidates
     .map((candidate) => ({ senses: candidate.senses, score: scoreCandidate(candidate, gloss) }))
     .sort((first, second) => second.score - first.score);
   return best?.senses ?? [];

@@ -9,6 +9,7 @@ import type {
 import { measureGlossOverlap } from '../dictionaries/glossOverlap';
 import { removeGovernedCases } from '../glosses/glossColumns';
 import { groupByKeys } from '../groupByKeys';
+import { getOrCreateValue } from '../memoize';
 import type { LexiconEntry } from '../types';
 import { DEFAULT_LANGUAGE_CODES, LANGUAGE_NAMES, LEXICON_LANGUAGES } from './languages';
 import { parseEtymology, type ParsedStep, type ParsedTerm } from './parseEtymology';
@@ -100,9 +101,7 @@ export function resolveEtymologies(entries: LexiconEntry[]): Map<string, Etymolo
   const etymologiesById = new Map<string, Etymology>();
 
   function getOrCreateEtymology(lemmaId: string): Etymology {
-    const etymology = etymologiesById.get(lemmaId) ?? { chains: [], descendants: [] };
-    etymologiesById.set(lemmaId, etymology);
-    return etymology;
+    return getOrCreateValue(etymologiesById, lemmaId, () => ({ chains: [], descendants: [] }));
   }
 
   for (const entry of entries) {

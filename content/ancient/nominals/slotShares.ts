@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { COMMON_COLUMNS, readTable } from '@/content/lexicon/readTable';
+import { getOrCreateValue } from '@/content/memoize';
 
 const SLOT_SHARE_ROW = z.strictObject({
   /** A part of speech, and for nouns also the gender: "adjective", "noun f". */
@@ -13,8 +14,7 @@ const SLOT_SHARE_ROW = z.strictObject({
 export function readSlotShares(filePath: string): Map<string, Map<string, number>> {
   const sharesByGroup = new Map<string, Map<string, number>>();
   for (const { group, slot, percent } of readTable(filePath, SLOT_SHARE_ROW)) {
-    const shares = sharesByGroup.get(group) ?? new Map<string, number>();
-    sharesByGroup.set(group, shares.set(slot, percent));
+    getOrCreateValue(sharesByGroup, group, () => new Map()).set(slot, percent);
   }
   return sharesByGroup;
 }

@@ -1,3 +1,5 @@
+import { memoize } from '../../memoize';
+
 /** What LSJ says about the use of a sense, with its abbreviations spelled out. */
 export interface Labels {
   voice?: string;
@@ -101,25 +103,24 @@ export function readConstruction(text: string): string | undefined {
 }
 
 /** Returns the labels in `introduction`, the roman text that precedes a translation. */
-export function readLabels(introduction: string): Labels {
-  return {
-    voice: findLabel(VOICE_LABELS, introduction),
-    wordClass: findLabel(WORD_CLASS_LABELS, introduction),
-    construction: readConstruction(introduction),
-    usage: findLabel(USAGE_LABELS, introduction),
-    subject: SUBJECT_PATTERN.exec(introduction)?.[1]?.replace(CATEGORY_WORD_PATTERN, (word) =>
-      word.toLowerCase(),
-    ),
-  };
-}
+export const readLabels = memoize((introduction): Readonly<Labels> => ({
+  voice: findLabel(VOICE_LABELS, introduction),
+  wordClass: findLabel(WORD_CLASS_LABELS, introduction),
+  construction: readConstruction(introduction),
+  usage: findLabel(USAGE_LABELS, introduction),
+  subject: SUBJECT_PATTERN.exec(introduction)?.[1]?.replace(CATEGORY_WORD_PATTERN, (word) =>
+    word.toLowerCase(),
+  ),
+}));
 
 /** Returns `labels`, completed by the grammatical labels of an enclosing heading. */
 export function inheritLabels(labels: Labels, headingLabels: Labels): Labels {
   return {
-    ...labels,
     voice: labels.voice ?? headingLabels.voice,
     wordClass: labels.wordClass ?? headingLabels.wordClass,
     construction: labels.construction ?? headingLabels.construction,
+    usage: labels.usage,
+    subject: labels.subject,
   };
 }
 

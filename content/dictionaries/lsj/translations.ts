@@ -81,9 +81,10 @@ function readClause(clause: string): Translation | null {
 
   const body = clause.slice(bodyIndex);
   const phrases = readPhrases(body);
-  const labels = readLabels(introduction);
-  labels.construction ??= readTrailingConstruction(body);
-  return phrases.length === 0 ? null : interpretGreek({ labels, introduction, phrases }, body);
+  if (phrases.length === 0) return null;
+  const construction = readTrailingConstruction(body);
+  const labels = inheritLabels(readLabels(introduction), { construction });
+  return interpretGreek({ labels, introduction, phrases }, body);
 }
 
 /** Folds "to honour" and "an arm-pit" into the spellings of a gloss: "honor", "armpit". */

@@ -3,16 +3,20 @@ import { FEATURE_NAMES, FEATURE_VALUES, type Features } from '@/lib/grammar/feat
 import { getSlotCode } from '@/lib/grammar/slotCodes';
 
 import { isFeatureless } from '../glosses/deriveGlossInflections';
+import { getOrCreateValue } from '../memoize';
 import type { LexiconEntry, StudyForm } from '../types';
 import { KeyRegistry } from './keyRegistry';
 import type { RankedLemma } from './rankedLemmas';
 import type { RowBuffer, RowInserter } from './rowBuffer';
 
-export interface SlottedForm {
-  form: StudyForm;
-  studyOrder: number;
+interface Slot {
   deck: Deck;
   slotKey: number;
+}
+
+export interface SlottedForm extends Slot {
+  form: StudyForm;
+  studyOrder: number;
 }
 
 function getDeck(entry: LexiconEntry, features: Features): Deck {
@@ -20,7 +24,7 @@ function getDeck(entry: LexiconEntry, features: Features): Deck {
   return features.mood === 'participle' ? 'participle' : entry.partOfSpeech;
 }
 
-/** Returns a distinct integer per slot, with one digit per property. It runs for every form, and a string would be slower. */
+/** Returns a distinct integer per slot, with one digit per property. A string would be slower. */
 function encodeSlot(language: Language, deck: Deck, features: Features): number {
   let signature = LANGUAGES.indexOf(language) * DECKS.length + DECKS.indexOf(deck);
   for (const name of FEATURE_NAMES) {
@@ -33,6 +37,8 @@ function encodeSlot(language: Language, deck: Deck, features: Features): number 
 /** Writes `slots`, `slot_sets` and `deck_lemmas`. */
 export class SlotWriter {
   private readonly slots = new KeyRegistry();
+  /** Most forms are those of Ancient verbs, which share the `Features` object of each cell. */
+  private readonly ancientVerbSlots = new WeakMap<Features, Slot>();
   private readonly slotSets = new KeyRegistry();
   private readonly insertSlot: RowInserter;
   private readonly insertSetMember: RowInserter;
@@ -63,9 +69,11 @@ export class SlotWriter {
     ]);
   }
 
-  private getOrCreateSlotKey(entry: LexiconEntry, deck: Deck, cell: Features): number {
-    const features = deck === 'noun' ? { ...cell, gender: entry.gender ?? undefined } : cell;
-    return this.slots.getOrCreateKey(encodeSlot(entry.language, deck, features), (key) => {
+  private getOrCreateSlot(entry: LexiconEntry, cell: Features): Slot {
+    const deck = getDeck(entry, cell);
+    const features =
+      deck === 'noun' ? Object.assign({}, cell, { gender: entry.gender ?? undefined }) : cell;
+    const slotKey = this.slots.getOrCreateKey(encodeSlot(entry.language, deck, features), (key) => {
       const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
       this.insertSlot([
         key,
@@ -76,6 +84,7 @@ export class SlotWriter {
         ...featureValues,
       ]);
     });
+    return { deck, slotKey };
   }
 
   private getOrCreateSlotSetKey(formScope: string, forms: SlottedForm[]): number {
@@ -87,17 +96,26 @@ export class SlotWriter {
 
   /** Returns the forms in `slotKey` order, and inserts each slot that no earlier lemma had. */
   assignSlots(entry: LexiconEntry, forms: StudyForm[]): SlottedForm[] {
-    const usedSlotKeys = new Set<number>();
-    const slottedForms = forms.map((form, studyOrder): SlottedForm => {
-      const deck = getDeck(entry, form.features);
-      const slotKey = this.getOrCreateSlotKey(entry, deck, form.features);
-      if (usedSlotKeys.has(slotKey)) {
-        throw new Error(`"${entry.id}" has two forms in the slot "${getSlotCode(form.features)}"`);
-      }
-      usedSlotKeys.add(slotKey);
-      return { form, studyOrder, deck, slotKey };
-    });
-    return slottedForms.sort((first, second) => first.slotKey - second.slotKey);
+    const isAncientVerb = entry.language === 'ancient' && entry.partOfSpeech === 'verb';
+    const resolveSlot = (cell: Features): Slot => this.getOrCreateSlot(entry, cell);
+    const slottedForms = forms
+      .map((form, studyOrder): SlottedForm => {
+        const { deck, slotKey } = isAncientVerb
+          ? getOrCreateValue(this.ancientVerbSlots, form.features, resolveSlot)
+          : resolveSlot(form.features);
+        return { form, studyOrder, deck, slotKey };
+      })
+      .sort((first, second) => first.slotKey - second.slotKey);
+
+    const duplicate = slottedForms.find(
+      ({ slotKey }, index) => slotKey === slottedForms[index + 1]?.slotKey,
+    );
+    if (duplicate) {
+      throw new Error(
+        `"${entry.id}" has two forms in the slot "${getSlotCode(duplicate.form.features)}"`,
+      );
+    }
+    return slottedForms;
   }
 
   writeDeckLemmas({ lemmaKey, frequencyRank, entry }: RankedLemma, forms: SlottedForm[]): void {

@@ -5,7 +5,7 @@ import type { InflectedForm, StudyForm } from '../types';
 interface StudyOrderOptions {
   headword: string;
   /** The relative frequency of a form within its lemma, on any non-negative scale. */
-  getWeight: (form: InflectedForm) => number;
+  getWeight: (form: InflectedForm, index: number) => number;
   /** How many of the most frequent forms are common. */
   commonCount: number;
   /** The cell that serves as the headword, or null if there is none. */
@@ -44,16 +44,17 @@ export function isSpelledLikeHeadword(
 export function orderStudyForms(forms: InflectedForm[], options: StudyOrderOptions): StudyForm[] {
   const { headword, getWeight, commonCount, citationFeatures, isAlwaysCommon } = options;
   const weightedForms = forms
-    .map((form) => ({ form, weight: getWeight(form) }))
+    .map((form, index) => ({ form, weight: getWeight(form, index) }))
     .sort((first, second) => second.weight - first.weight);
   const totalWeight = weightedForms.reduce((sum, { weight }) => sum + weight, 0);
+  const isUninflected = forms.every((form) => hasFeatures(form, {}));
+  const citationForm =
+    citationFeatures && forms.find((form) => hasFeatures(form, citationFeatures));
 
   let candidateCount = 0;
   const studyForms = weightedForms.map(({ form, weight }): StudyForm => {
     const { features, text, alternatives, endingIndex } = form;
-    const isUninflected = hasFeatures(form, {});
-    const isCitation =
-      !isUninflected && citationFeatures !== null && hasFeatures(form, citationFeatures);
+    const isCitation = !isUninflected && form === citationForm;
     const isCandidate = !isCitation && !isSpelledLikeHeadword(form, headword);
     if (isCandidate) candidateCount += 1;
     const isCommon =

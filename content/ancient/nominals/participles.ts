@@ -1,3 +1,4 @@
+import { getOrCreateValue } from '@/content/memoize';
 import type { InflectedForm } from '@/content/types';
 import type { Features } from '@/lib/grammar/features';
 
@@ -32,27 +33,19 @@ export const PARTICIPLE_TYPES = [
   'μένος',
 ] as ParticipleType[];
 
-function declineStem(stem: string, type: ParticipleType, features: Features): InflectedForm[] {
+function declineStem(stem: string, type: ParticipleType): InflectedForm[] {
   const tables =
     type === 'μενος' || type === 'μένος'
       ? attachGenderEndings(attachSuffix(stem, type.replace('ος', '')), ADJECTIVE_ENDINGS.ἀγαθός)
       : declineMixed(stem, PARTICIPLE_SUFFIXES[type]);
-  return listGenderForms(tables, features);
+  return listGenderForms(tables);
 }
-
-const declensionCache = new Map<string, InflectedForm[]>();
 
 /** Participles are a large part of all forms, and many stems end in the same syllable. */
-function getCachedDeclension(
-  stemEnd: string,
-  type: ParticipleType,
-  features: Features,
-): InflectedForm[] {
-  const cacheKey = JSON.stringify([stemEnd, type, features]);
-  const forms = declensionCache.get(cacheKey) ?? declineStem(stemEnd, type, features);
-  declensionCache.set(cacheKey, forms);
-  return forms;
-}
+const declensionCache = new Map<string, InflectedForm[]>();
+
+/** Every participle has the same cells in the same order, so those of one system share them. */
+const cellCache = new Map<string, Features[]>();
 
 /**
  * Splits `stem` at the last vowel before its hyphen: παιδευ-ο into παιδ and ευ-ο. The accent of a
@@ -79,8 +72,14 @@ export function declineParticiple(
   features: Features,
 ): InflectedForm[] {
   const { prefix, stemEnd } = splitAtLastSyllable(stem);
-  return getCachedDeclension(stemEnd, type, features).map((form) => ({
-    features: form.features,
+  const forms = getOrCreateValue(declensionCache, `${stemEnd} ${type}`, () =>
+    declineStem(stemEnd, type),
+  );
+  const cells = getOrCreateValue(cellCache, JSON.stringify(features), () =>
+    forms.map((form) => Object.assign({}, form.features, features)),
+  );
+  return forms.map((form, index) => ({
+    features: cells[index] ?? features,
     text: prefix + form.text,
     alternatives: form.alternatives.map((alternative) => prefix + alternative),
     endingIndex: form.endingIndex === null ? null : prefix.length + form.endingIndex,

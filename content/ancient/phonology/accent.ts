@@ -1,3 +1,4 @@
+import { memoize } from '@/content/memoize';
 import { ACUTE, CIRCUMFLEX, MACRON } from '@/lib/greek/diacritics';
 
 import {
@@ -32,9 +33,8 @@ const ACCENT_PATTERN = new RegExp(`${ACUTE}|${CIRCUMFLEX}`);
 const DOUBLE_CONSONANT_END_PATTERN = /[ξψ]$/;
 const UNMARKED_VOWEL_PATTERN = /^[αιυ][\u0300-\u0342]*$/;
 
-export function hasAccent(word: string): boolean {
-  return ACCENT_PATTERN.test(word.normalize('NFD'));
-}
+/** Memoized, because it is called with the ending of every form. */
+export const hasAccent = memoize((text) => ACCENT_PATTERN.test(text.normalize('NFD')));
 
 /** Returns the first accent of `word`, or null if it has none. */
 export function findAccent(word: string): Accent | null {

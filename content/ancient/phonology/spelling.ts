@@ -27,16 +27,23 @@ function expandMovableConsonant(spelling: string): string[] {
 /** Builds a paradigm cell from its marked spellings. The first one supplies the primary text. */
 export function createForm(features: Features, markedSpellings: readonly string[]): InflectedForm {
   const spellings = markedSpellings.map(removeLengthMarks);
-  const texts = new Set<string>();
+  const texts: string[] = [];
   for (const spelling of spellings) {
-    for (const text of expandMovableConsonant(spelling.replace('-', ''))) texts.add(text);
+    for (const text of expandMovableConsonant(spelling.replace('-', ''))) {
+      if (!texts.includes(text)) texts.push(text);
+    }
   }
-  const [text, ...alternatives] = texts;
+  const [text] = texts;
   if (text === undefined) {
     throw new Error(`markedSpellings is empty for features ${JSON.stringify(features)}`);
   }
 
   const hyphenIndex = spellings[0]?.indexOf('-') ?? -1;
   const isSegmented = hyphenIndex > 0 && hyphenIndex < text.length;
-  return { features, text, alternatives, endingIndex: isSegmented ? hyphenIndex : null };
+  return {
+    features,
+    text,
+    alternatives: texts.slice(1),
+    endingIndex: isSegmented ? hyphenIndex : null,
+  };
 }

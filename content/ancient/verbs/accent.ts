@@ -1,5 +1,6 @@
 import {
   findAccent,
+  hasAccent,
   placePenultAccent,
   placeRecessiveAccent,
   removeAccent,
@@ -38,7 +39,7 @@ export function prefixStem(
 export function accentFiniteForm(stem: PrefixedStem, ending: string, isOptative: boolean): string {
   const finalEnding = stem.hasRecessiveImperative && ending === 'οῦ' ? 'ου' : ending;
   const word = `${stem.text}-${finalEnding}`;
-  if (findAccent(finalEnding) !== null) return word;
+  if (hasAccent(finalEnding)) return word;
   return placeRecessiveAccent(word, {
     leftmostSyllableIndex: stem.leftmostAccentIndex,
     isOptative,

@@ -74,5 +74,5 @@ export function resolveVerb(composition: string, baseVerbs: BaseVerbs): Verb {
   if (!preverbs.every(isPreverb))
     throw new Error(`unknown preverb in composition "${composition}"`);
   const baseVerb = baseVerbs.get(removeLengthMarks(base)) ?? { parts: deriveRegularParts(base) };
-  return { ...baseVerb, preverbs };
+  return { preverbs, ...baseVerb };
 }

@@ -60,6 +60,7 @@ function spellFiniteCell(
   { tableName, number, person }: FiniteCell,
 ): string[] {
   const isPast = tableName === 'past';
+  const isOptative = tableName === 'optative';
   const irregularCell = irregularForms[tableName]?.[number]?.[person];
   if (irregularCell !== undefined) {
     return splitVariants(irregularCell).map((form) => accentIrregularForm(preverbs, form, isPast));
@@ -69,9 +70,7 @@ function spellFiniteCell(
   for (const { plain, augmented, conjugation } of stems) {
     const endings = splitVariants(conjugation[tableName]?.[number]?.[person]);
     for (const stem of isPast ? augmented : [plain]) {
-      spellings.push(
-        ...endings.map((ending) => accentFiniteForm(stem, ending, tableName === 'optative')),
-      );
+      for (const ending of endings) spellings.push(accentFiniteForm(stem, ending, isOptative));
     }
   }
   return spellings;

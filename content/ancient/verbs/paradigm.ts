@@ -67,7 +67,8 @@ export function generateVerbParadigm(
 ): Paradigm {
   const systemsByCode = conjugateLemma(lemma);
   const systems = [...systemsByCode.values()];
-  const forms = systems.flatMap((system) => system.forms);
+  // `flatMap` copies elements many times slower than `concat`.
+  const forms = ([] as InflectedForm[]).concat(...systems.map((system) => system.forms));
   const weights = estimateWeights(systems, slotShares, lemma.rareSlots);
 
   // A system starts with the indicative by which a dictionary cites it.
@@ -80,7 +81,7 @@ export function generateVerbParadigm(
   return {
     forms: orderStudyForms(forms, {
       headword: lemma.headword,
-      getWeight: (form) => weights.get(form) ?? 0,
+      getWeight: (_form, index) => weights[index] ?? 0,
       commonCount,
       citationFeatures: citationForm?.features ?? null,
       isAlwaysCommon: (form) => primaryParts.includes(form),

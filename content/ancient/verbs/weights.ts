@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { z } from 'zod';
 
 import { COMMON_COLUMNS, readTable } from '@/content/lexicon/readTable';
+import { getOrCreateValue } from '@/content/memoize';
 import type { InflectedForm } from '@/content/types';
 import type { Features } from '@/lib/grammar/features';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
@@ -42,33 +43,38 @@ export function readSlotShares(): SlotShares {
 }
 
 /** A second aorist or perfect has the shares of the first, because the corpus tags them alike. */
+function getCorpusSlotCode(features: Features): string {
+  return getSlotCode(features.variant ? { ...features, variant: undefined } : features);
+}
+
+/** Verbs share the `Features` object of each cell. */
+const slotCodeCache = new WeakMap<Features, string>();
+
 function getSlotShare(features: Features, slotShares: SlotShares): number {
-  const slotCode = getSlotCode(features.variant ? { ...features, variant: undefined } : features);
+  const slotCode = getOrCreateValue(slotCodeCache, features, getCorpusSlotCode);
   return slotShares.get(slotCode) ?? UNATTESTED_SLOT_SHARE;
 }
 
 /**
- * Estimates the token count of each form, by dividing the tokens of its system according to
- * `slotShares`. The prior gives a rare verb the usual mix of tenses. The slots in `rareSlots` count
- * as unattested.
+ * Estimates the token count of each form of `systems`, in their order, by dividing the tokens of its
+ * system according to `slotShares`. The prior gives a rare verb the usual mix of tenses. The slots
+ * in `rareSlots` count as unattested.
  */
 export function estimateWeights(
   systems: SystemForms[],
   slotShares: SlotShares,
   rareSlots: SlotGroup[],
-): Map<InflectedForm, number> {
-  const weights = new Map<InflectedForm, number>();
+): number[] {
+  const weights: number[] = [];
   for (const { tokenCount, forms } of systems) {
-    const formShares = forms.map((form) => ({
-      form,
-      share: rareSlots.some((group) => SLOT_GROUP_PREDICATES[group](form.features))
+    const shares = forms.map(({ features }) =>
+      rareSlots.some((group) => SLOT_GROUP_PREDICATES[group](features))
         ? UNATTESTED_SLOT_SHARE
-        : getSlotShare(form.features, slotShares),
-    }));
-    const systemShare = formShares.reduce((sum, { share }) => sum + share, 0);
-    for (const { form, share } of formShares) {
-      weights.set(form, share * (tokenCount / systemShare + PRIOR_TOKEN_COUNT));
-    }
+        : getSlotShare(features, slotShares),
+    );
+    const systemShare = shares.reduce((sum, share) => sum + share, 0);
+    for (const share of shares)
+      weights.push(share * (tokenCount / systemShare + PRIOR_TOKEN_COUNT));
   }
   return weights;
 }

@@ -3,6 +3,7 @@ import { createSearchKey } from '@/lib/greek/searchKey';
 import { getMainWord } from '@/lib/lexicon/searchMainWord';
 
 import { removeGovernedCases, splitSenses } from '../glosses/glossColumns';
+import { getOrCreateValue, memoize } from '../memoize';
 import type { InflectedForm, LexiconEntry } from '../types';
 import { KeyRegistry } from './keyRegistry';
 import type { RankedLemma } from './rankedLemmas';
@@ -16,6 +17,12 @@ const GLOSS_STOP_WORDS = ['a', 'an', 'be', 'of', "one's", 'oneself', 'the', 'to'
 interface SplitWord {
   stem: string;
   ending: string;
+}
+
+/** The endings that follow one stem, and at the same index the slot of each. */
+interface EndingSet {
+  endings: string[];
+  slotKeys: number[];
 }
 
 function listTerms({ headword, alternativeHeadwords, gloss }: LexiconEntry): Set<string> {
@@ -40,17 +47,9 @@ function splitWordAt(word: string, index: number): SplitWord {
     : { stem: word, ending: '' };
 }
 
-const searchKeyCache = new Map<string, string>();
-
 /** Stems and endings recur in many forms, and Unicode normalization is slow. */
-function getCachedSearchKey(text: string): string {
-  let key = searchKeyCache.get(text);
-  if (key === undefined) {
-    key = createSearchKey(text);
-    searchKeyCache.set(text, key);
-  }
-  return key;
-}
+const getStemKey = memoize(createSearchKey);
+const getEndingKey = memoize(createSearchKey);
 
 /** Any split gives the same search results. Splitting at the ending makes the index smallest. */
 function splitFormKeys(
@@ -58,19 +57,34 @@ function splitFormKeys(
   language: Language,
 ): SplitWord[] {
   const mainWord = getMainWord(text, language);
-  const stemLength = (endingIndex ?? 0) - text.lastIndexOf(mainWord);
-  const { stem, ending } = splitWordAt(mainWord, stemLength);
-  const primary = { stem: getCachedSearchKey(stem), ending: getCachedSearchKey(ending) };
-  const alternativeKeys = alternatives.map((alternative) => {
+  const mainWordIndex = mainWord === text ? 0 : text.lastIndexOf(mainWord);
+  const { stem, ending } = splitWordAt(mainWord, (endingIndex ?? 0) - mainWordIndex);
+  const primary = { stem: getStemKey(stem), ending: getEndingKey(ending) };
+  const splitKeys = [primary];
+  for (const alternative of alternatives) {
     const parts = splitWordAt(getMainWord(alternative, language), stem.length);
-    const key = getCachedSearchKey(parts.stem) + getCachedSearchKey(parts.ending);
+    const key = getStemKey(parts.stem) + getEndingKey(parts.ending);
     const hasPrimaryStem = key.startsWith(primary.stem);
-    return splitWordAt(
-      key,
-      hasPrimaryStem ? primary.stem.length : key.length - primary.ending.length,
+    splitKeys.push(
+      splitWordAt(key, hasPrimaryStem ? primary.stem.length : key.length - primary.ending.length),
     );
-  });
-  return [primary, ...alternativeKeys];
+  }
+  return splitKeys;
+}
+
+function groupEndingsByStem(forms: SlottedForm[], language: Language): Map<string, EndingSet> {
+  const endingSetsByStem = new Map<string, EndingSet>();
+  for (const { form, slotKey } of forms) {
+    for (const { stem, ending } of splitFormKeys(form, language)) {
+      const endingSet = getOrCreateValue(endingSetsByStem, stem, () => ({
+        endings: [],
+        slotKeys: [],
+      }));
+      endingSet.endings.push(ending);
+      endingSet.slotKeys.push(slotKey);
+    }
+  }
+  return endingSetsByStem;
 }
 
 /** Writes `search_terms`, `search_stems` and `search_endings`. */
@@ -105,19 +119,12 @@ export class SearchIndexWriter {
   }
 
   writeStemsAndEndings({ lemmaKey, entry }: RankedLemma, forms: SlottedForm[]): void {
-    const endingsByStem = new Map<string, { ending: string; slotKey: number }[]>();
-    for (const { form, slotKey } of forms) {
-      for (const { stem, ending } of splitFormKeys(form, entry.language)) {
-        const endings = endingsByStem.get(stem) ?? [];
-        endings.push({ ending, slotKey });
-        endingsByStem.set(stem, endings);
-      }
-    }
-
-    for (const [stem, endings] of endingsByStem) {
-      const signature = endings.map(({ ending, slotKey }) => ending + slotKey).join();
+    for (const [stem, { endings, slotKeys }] of groupEndingsByStem(forms, entry.language)) {
+      const signature = `${endings.join()} ${slotKeys.join()}`;
       const endingSetKey = this.endingSets.getOrCreateKey(signature, (key) => {
-        for (const { ending, slotKey } of endings) this.insertEnding([key, ending, slotKey]);
+        slotKeys.forEach((slotKey, index) =>
+          this.insertEnding([key, endings[index] ?? '', slotKey]),
+        );
       });
       this.insertStem([entry.language, stem, lemmaKey, endingSetKey]);
     }

@@ -18,5 +18,5 @@ export function rankLemmas(lexicons: LexiconEntry[][]): RankedLemma[] {
   }
   return lexicons
     .flatMap((entries) => entries.map((entry, index) => ({ entry, frequencyRank: index + 1 })))
-    .map((lemma, index) => ({ ...lemma, lemmaKey: index + 1 }));
+    .map((lemma, index) => ({ lemmaKey: index + 1, ...lemma }));
 }

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { relative } from 'node:path';
 
-import { parse, type Info } from 'csv-parse/sync';
 import { isNode, LineCounter, parseDocument } from 'yaml';
 import { z } from 'zod';
 
@@ -27,13 +26,8 @@ export const COMMON_COLUMNS = {
 /** A validated row with its `filePath:lineNumber`. */
 export type LocatedRow<Row> = Row & { location: string };
 
-interface ParsedLine {
-  record: string[];
-  info: Info;
-}
-
-function formatLocation(filePath: string, lineNumber: number): string {
-  return `${relative(process.cwd(), filePath)}:${lineNumber}`;
+function getDisplayPath(filePath: string): string {
+  return relative(process.cwd(), filePath);
 }
 
 /** Reads a TSV file with a header row. Throws an error with the file, line and value of a bad cell. */
@@ -41,19 +35,18 @@ export function readTable<Row extends object>(
   filePath: string,
   rowSchema: z.ZodType<Row>,
 ): LocatedRow<Row>[] {
-  // The typings of csv-parse do not model the result of the `info` option.
-  const [header, ...lines] = parse(readFileSync(filePath), {
-    delimiter: '\t',
-    quote: false,
-    bom: true,
-    info: true,
-    relaxColumnCount: true,
-    skipEmptyLines: true,
-  }) as unknown as ParsedLine[];
-  const columnNames = header?.record ?? [];
+  // `TextDecoder` removes a byte order mark.
+  const [header, ...lines] = new TextDecoder()
+    .decode(readFileSync(filePath))
+    .split(/\r?\n/)
+    .map((text, index) => ({ text, lineNumber: index + 1 }))
+    .filter(({ text }) => text !== '');
+  const columnNames = header?.text.split('\t') ?? [];
+  const displayPath = getDisplayPath(filePath);
 
-  return lines.map(({ record, info }) => {
-    const location = formatLocation(filePath, info.lines);
+  return lines.map(({ text, lineNumber }) => {
+    const location = `${displayPath}:${lineNumber}`;
+    const record = text.split('\t');
     if (record.length > columnNames.length) {
       throw new Error(`${location}: expected ${columnNames.length} cells, found ${record.length}`);
     }
@@ -68,7 +61,8 @@ export function readTable<Row extends object>(
       );
       throw new Error(`${location}: ${problems.join('; ')}`);
     }
-    return { ...result.data, location };
+    // With the spread first, V8 would give every row a hidden class of its own.
+    return { location, ...result.data };
   });
 }
 
@@ -77,7 +71,7 @@ export function readYaml<Value>(filePath: string, schema: z.ZodType<Value>): Val
   const lineCounter = new LineCounter();
   const document = parseDocument(readFileSync(filePath, 'utf8'), { lineCounter });
   const locateOffset = (offset: number): string =>
-    formatLocation(filePath, lineCounter.linePos(offset).line);
+    `${getDisplayPath(filePath)}:${lineCounter.linePos(offset).line}`;
 
   const [syntaxError] = document.errors;
   if (syntaxError) {

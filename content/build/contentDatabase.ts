@@ -11,8 +11,28 @@ import { LemmaWriter } from './lemmaWriter';
 import type { RankedLemma } from './rankedLemmas';
 import { RowBuffer } from './rowBuffer';
 
-const LEMMAS_PER_BATCH = 40;
-const PROGRESS_INTERVAL = 50 * LEMMAS_PER_BATCH;
+const LEMMAS_PER_BATCH = 10;
+const PROGRESS_INTERVAL = 200 * LEMMAS_PER_BATCH;
+
+/** Slightly more than the database needs per lemma before it is compacted. */
+const RESERVED_BYTES_PER_LEMMA = 5_500;
+
+/**
+ * sql.js copies its in-memory file each time that file grows, so the file starts at its final size.
+ * SQLite ignores the bytes after its last page, and `VACUUM` removes them.
+ */
+async function createEmptyDatabase(reservedByteCount: number): Promise<Database> {
+  const sqlJs = await initSqlJs();
+  const schemaDatabase = new sqlJs.Database().run(CONTENT_SCHEMA);
+  const database = new sqlJs.Database(
+    Buffer.concat([schemaDatabase.export(), new Uint8Array(reservedByteCount)]),
+  );
+  schemaDatabase.close();
+  // A failed build is discarded, so it needs no journal. The cache, in KiB, holds the indexes.
+  return database.run(
+    'PRAGMA journal_mode = OFF; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -20000',
+  );
+}
 
 /** Returns a complete content database without dictionary definitions or audio keys. */
 export async function createContentDatabase(
@@ -21,10 +41,7 @@ export async function createContentDatabase(
   onProgress?: (lemmaCount: number) => void,
 ): Promise<Database> {
   const etymologiesById = resolveEtymologies(lemmas.map(({ entry }) => entry));
-  const database = new (await initSqlJs()).Database();
-  // A failed build is discarded, so it needs no journal. The cache, in KiB, holds the whole file.
-  database.run('PRAGMA journal_mode = OFF; PRAGMA cache_size = -150000');
-  database.run(CONTENT_SCHEMA);
+  const database = await createEmptyDatabase(lemmas.length * RESERVED_BYTES_PER_LEMMA);
   database.run('BEGIN');
   database.run('INSERT INTO content_meta (content_version, built_at) VALUES (?, ?)', [
     contentVersion,
@@ -36,13 +53,13 @@ export async function createContentDatabase(
   for (let startIndex = 0; startIndex < lemmas.length; startIndex += LEMMAS_PER_BATCH) {
     const endIndex = Math.min(startIndex + LEMMAS_PER_BATCH, lemmas.length);
     lemmaWriter.writeLemmas(lemmas.slice(startIndex, endIndex));
-    rowBuffer.flush();
     if (endIndex % PROGRESS_INTERVAL === 0) {
       onProgress?.(endIndex);
       // Yields to the event loop, so that a failed background task stops the build early.
       await setImmediate();
     }
   }
+  rowBuffer.flush();
   database.run('COMMIT');
   return database;
 }

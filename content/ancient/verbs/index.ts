@@ -12,7 +12,7 @@ import type { AncientEntry } from '../types';
 import { LEXICON_DIRECTORY, readBaseVerbs, resolveVerb, wordListSchema } from './baseVerbs';
 import { generateVerbParadigm } from './paradigm';
 import { SYSTEM_CODES } from './systems';
-import { readSlotShares, SLOT_GROUPS } from './weights';
+import { createSlotShareGetter, readSlotShares, SLOT_GROUPS } from './weights';
 
 const COMMON_COUNTS: CommonCounts = [36, 18, 8];
 /** Few forms of an impersonal verb are frequent, whatever its rank. */
@@ -47,7 +47,7 @@ const verbRowSchema = z
 
 export function readAncientVerbs(): AncientEntry[] {
   const baseVerbs = readBaseVerbs();
-  const slotShares = readSlotShares();
+  const getSlotShare = createSlotShareGetter(readSlotShares());
 
   return readTable(join(LEXICON_DIRECTORY, 'verbs.tsv'), verbRowSchema).map((row) => {
     const { id, headword, systems, gloss, usage, otherGlosses, etymology, location } = row;
@@ -56,7 +56,7 @@ export function readAncientVerbs(): AncientEntry[] {
       const isImpersonal = usage.split(' ').includes('impersonal');
       return generateVerbParadigm(
         { headword, verbs, systems, rareSlots: row.rareSlots, isImpersonal },
-        slotShares,
+        getSlotShare,
         getCommonCount(isImpersonal ? IMPERSONAL_COMMON_COUNTS : COMMON_COUNTS, rank),
       );
     };

@@ -1,10 +1,13 @@
 import { generateVerbParadigm } from './paradigm';
 import { deriveRegularParts } from './regularVerbs';
+import { createSlotShareGetter } from './weights';
 
-const SLOT_SHARES = new Map([
-  ['pres.inf.act', 0.2],
-  ['aor.inf.act', 0.1],
-]);
+const getSlotShare = createSlotShareGetter(
+  new Map([
+    ['pres.inf.act', 0.2],
+    ['aor.inf.act', 0.1],
+  ]),
+);
 
 function createLemma(tokenCounts, isImpersonal = false) {
   return {
@@ -20,7 +23,7 @@ describe('generateVerbParadigm', () => {
   it('lists the principal parts of the systems in use', () => {
     const lemma = createLemma({ 'pres.act': 0, 'fut.mid': 0, 'aor.act': 0, 'aor.mid': 0 });
 
-    expect(generateVerbParadigm(lemma, SLOT_SHARES, 1).principalParts).toEqual([
+    expect(generateVerbParadigm(lemma, getSlotShare, 1).principalParts).toEqual([
       'παιδεύω',
       'παιδεύσομαι',
       'ἐπαίδευσα',
@@ -30,7 +33,7 @@ describe('generateVerbParadigm', () => {
   it('makes the most frequent forms and the principal parts common', () => {
     const { forms } = generateVerbParadigm(
       createLemma({ 'pres.act': 1, 'aor.act': 50 }),
-      SLOT_SHARES,
+      getSlotShare,
       1,
     );
 
@@ -41,13 +44,13 @@ describe('generateVerbParadigm', () => {
   });
 
   it('cites an impersonal verb by its third person', () => {
-    const { forms } = generateVerbParadigm(createLemma({ 'pres.act': 1 }, true), SLOT_SHARES, 1);
+    const { forms } = generateVerbParadigm(createLemma({ 'pres.act': 1 }, true), getSlotShare, 1);
 
     expect(forms.filter((form) => form.isCitation)).toMatchObject([{ text: 'παιδεύει' }]);
   });
 
   it('rejects a system without a principal part', () => {
-    expect(() => generateVerbParadigm(createLemma({ 'aor2.act': 0 }), SLOT_SHARES, 1)).toThrow(
+    expect(() => generateVerbParadigm(createLemma({ 'aor2.act': 0 }), getSlotShare, 1)).toThrow(
       'system "aor2.act" has no principal part',
     );
   });

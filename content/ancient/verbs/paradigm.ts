@@ -4,7 +4,7 @@ import type { InflectedForm, Paradigm } from '@/content/types';
 import { conjugateSystem, type Verb } from './conjugate';
 import { attachPreverbs } from './preverbs';
 import type { SystemCode } from './systems';
-import { estimateWeights, type SlotGroup, type SlotShares, type SystemForms } from './weights';
+import { estimateWeights, type SlotGroup, type SlotShareGetter, type SystemForms } from './weights';
 
 export interface VerbLemma {
   headword: string;
@@ -62,14 +62,14 @@ function spellPrincipalPart(partForms: InflectedForm[], verbs: Verb[]): string[]
 /** Generates a verb's forms. The `commonCount` most frequent and the principal parts are common. */
 export function generateVerbParadigm(
   lemma: VerbLemma,
-  slotShares: SlotShares,
+  getSlotShare: SlotShareGetter,
   commonCount: number,
 ): Paradigm {
   const systemsByCode = conjugateLemma(lemma);
   const systems = [...systemsByCode.values()];
   // `flatMap` copies elements many times slower than `concat`.
   const forms = ([] as InflectedForm[]).concat(...systems.map((system) => system.forms));
-  const weights = estimateWeights(systems, slotShares, lemma.rareSlots);
+  const weights = estimateWeights(systems, getSlotShare, lemma.rareSlots);
 
   // A system starts with the indicative by which a dictionary cites it.
   const [citationForm] = forms;

@@ -1,17 +1,19 @@
-import { estimateWeights } from './weights';
+import { createSlotShareGetter, estimateWeights } from './weights';
 
 const INFINITIVE = { features: { tense: 'aorist', mood: 'infinitive' } };
 const PARTICIPLE = { features: { tense: 'aorist', mood: 'participle' } };
-const SLOT_SHARES = new Map([
-  ['aor.inf', 0.375],
-  ['aor.ptcp', 0.125],
-]);
+const getSlotShare = createSlotShareGetter(
+  new Map([
+    ['aor.inf', 0.375],
+    ['aor.ptcp', 0.125],
+  ]),
+);
 
 describe('estimateWeights', () => {
   it('divides the tokens of a system by the slot shares, and adds the prior', () => {
     const weights = estimateWeights(
       [{ tokenCount: 100, forms: [INFINITIVE, PARTICIPLE] }],
-      SLOT_SHARES,
+      getSlotShare,
       [],
     );
 
@@ -21,7 +23,7 @@ describe('estimateWeights', () => {
   it('gives a second aorist the share of the first', () => {
     const form = { features: { ...INFINITIVE.features, variant: 'secondAorist' } };
 
-    expect(estimateWeights([{ tokenCount: 0, forms: [form] }], SLOT_SHARES, [])).toEqual([3.75]);
+    expect(estimateWeights([{ tokenCount: 0, forms: [form] }], getSlotShare, [])).toEqual([3.75]);
   });
 
   it.each([
@@ -32,7 +34,7 @@ describe('estimateWeights', () => {
     const form = { features };
     const weights = estimateWeights(
       [{ tokenCount: 0, forms: [form] }],
-      new Map([[slotCode, 0.5]]),
+      createSlotShareGetter(new Map([[slotCode, 0.5]])),
       [group],
     );
 

@@ -10,8 +10,8 @@ import { getSlotCode } from '@/lib/grammar/slotCodes';
 
 import { LEXICON_DIRECTORY } from './baseVerbs';
 
-/** Each slot's fraction of the Attic verb tokens, by slot code. */
-export type SlotShares = Map<string, number>;
+/** Returns a slot's fraction of the Attic verb tokens. */
+export type SlotShareGetter = (features: Features) => number;
 
 export interface SystemForms {
   /** How many Attic tokens of the lemma belong to the system. */
@@ -37,32 +37,31 @@ const SLOT_GROUP_PREDICATES: Record<SlotGroup, (features: Features) => boolean> 
 
 const slotShareRowSchema = z.object({ slot: z.string(), perMillion: COMMON_COLUMNS.frequency });
 
-export function readSlotShares(): SlotShares {
+/** A second aorist or perfect has the shares of the first, because the corpus tags them alike. */
+export function createSlotShareGetter(sharesBySlotCode: Map<string, number>): SlotShareGetter {
+  function lookUpShare(features: Features): number {
+    const slotCode = getSlotCode(features.variant ? { ...features, variant: undefined } : features);
+    return sharesBySlotCode.get(slotCode) ?? UNATTESTED_SLOT_SHARE;
+  }
+
+  // Verbs share the `Features` object of each cell.
+  const cache = new WeakMap<Features, number>();
+  return (features) => getOrCreateValue(cache, features, lookUpShare);
+}
+
+export function readSlotShares(): Map<string, number> {
   const rows = readTable(join(LEXICON_DIRECTORY, 'verbSlotShares.tsv'), slotShareRowSchema);
   return new Map(rows.map(({ slot, perMillion }) => [slot, perMillion / 1e6]));
 }
 
-/** A second aorist or perfect has the shares of the first, because the corpus tags them alike. */
-function getCorpusSlotCode(features: Features): string {
-  return getSlotCode(features.variant ? { ...features, variant: undefined } : features);
-}
-
-/** Verbs share the `Features` object of each cell. */
-const slotCodeCache = new WeakMap<Features, string>();
-
-function getSlotShare(features: Features, slotShares: SlotShares): number {
-  const slotCode = getOrCreateValue(slotCodeCache, features, getCorpusSlotCode);
-  return slotShares.get(slotCode) ?? UNATTESTED_SLOT_SHARE;
-}
-
 /**
  * Estimates the token count of each form of `systems`, in their order, by dividing the tokens of its
- * system according to `slotShares`. The prior gives a rare verb the usual mix of tenses. The slots
- * in `rareSlots` count as unattested.
+ * system by their slot shares. The prior gives a rare verb the usual mix of tenses. The slots in
+ * `rareSlots` count as unattested.
  */
 export function estimateWeights(
   systems: SystemForms[],
-  slotShares: SlotShares,
+  getSlotShare: SlotShareGetter,
   rareSlots: SlotGroup[],
 ): number[] {
   const weights: number[] = [];
@@ -70,7 +69,7 @@ export function estimateWeights(
     const shares = forms.map(({ features }) =>
       rareSlots.some((group) => SLOT_GROUP_PREDICATES[group](features))
         ? UNATTESTED_SLOT_SHARE
-        : getSlotShare(features, slotShares),
+        : getSlotShare(features),
     );
     const systemShare = shares.reduce((sum, share) => sum + share, 0);
     for (const share of shares)

@@ -24,12 +24,12 @@ const RESERVED_BYTES_PER_LEMMA = 5_500;
 async function createEmptyDatabase(reservedByteCount: number): Promise<Database> {
   const sqlJs = await initSqlJs();
   const schemaDatabase = new sqlJs.Database().run(CONTENT_SCHEMA);
-  const database = new sqlJs.Database(
-    Buffer.concat([schemaDatabase.export(), new Uint8Array(reservedByteCount)]),
-  );
+  const schemaBytes = schemaDatabase.export();
   schemaDatabase.close();
+  const fileBytes = Buffer.alloc(schemaBytes.length + reservedByteCount);
+  fileBytes.set(schemaBytes);
   // A failed build is discarded, so it needs no journal. The cache, in KiB, holds the indexes.
-  return database.run(
+  return new sqlJs.Database(fileBytes).run(
     'PRAGMA journal_mode = OFF; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -20000',
   );
 }

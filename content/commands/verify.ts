@@ -15,8 +15,8 @@ import type { VerificationResult } from '../types';
 import { runCommand } from './runCommand';
 import { formatMismatches, formatResult, isPassing } from './verificationReport';
 
-const PARTS: Record<string, () => Promise<VerificationResult[]>> = {
-  ancient: () => verifyAncient(readLexicon('ancient')),
+const VERIFIERS_BY_PART: Record<string, () => Promise<VerificationResult[]>> = {
+  ancient: async () => verifyAncient(readLexicon('ancient')),
   modern: () => verifyModern(readLexicon('modern')),
   dictionaries: () => verifyDictionaries(LANGUAGES.flatMap(readLexicon)),
   ipa: async () => LANGUAGES.flatMap((language) => verifyIpa(readLexicon(language), language)),
@@ -24,9 +24,13 @@ const PARTS: Record<string, () => Promise<VerificationResult[]>> = {
 
 runCommand(async () => {
   const [requestedPart] = parseArgs({ allowPositionals: true }).positionals;
-  const parts = Object.entries(PARTS).filter(([name]) => !requestedPart || name === requestedPart);
+  const parts = Object.entries(VERIFIERS_BY_PART).filter(
+    ([name]) => !requestedPart || name === requestedPart,
+  );
   if (parts.length === 0) {
-    throw new Error(`Unknown part "${requestedPart}": expected ${Object.keys(PARTS).join(', ')}`);
+    throw new Error(
+      `Unknown part "${requestedPart}": expected ${Object.keys(VERIFIERS_BY_PART).join(', ')}`,
+    );
   }
   if (!hasMirror()) {
     throw new Error(

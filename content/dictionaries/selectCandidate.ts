@@ -53,8 +53,8 @@ export function selectCandidate(candidates: Candidate[], gloss: string): Sense[]
   );
   if (qualifiedCandidates.length < 2) return qualifiedCandidates[0]?.senses ?? [];
 
-  const [best] = qualifiedCandidates
+  const [bestCandidate] = qualifiedCandidates
     .map((candidate) => ({ senses: candidate.senses, score: scoreCandidate(candidate, gloss) }))
     .sort((first, second) => second.score - first.score);
-  return best?.senses ?? [];
+  return bestCandidate?.senses ?? [];
 }

@@ -46,12 +46,16 @@ export function readTable<Row extends object>(
 
   return lines.map(({ text, lineNumber }) => {
     const location = `${displayPath}:${lineNumber}`;
-    const record = text.split('\t');
-    if (record.length > columnNames.length) {
-      throw new Error(`${location}: expected ${columnNames.length} cells, found ${record.length}`);
+    const cellTexts = text.split('\t');
+    if (cellTexts.length > columnNames.length) {
+      throw new Error(
+        `${location}: expected ${columnNames.length} cells, found ${cellTexts.length}`,
+      );
     }
     // Editors strip trailing tabs, so missing final cells are read as empty.
-    const cells = Object.fromEntries(columnNames.map((name, index) => [name, record[index] ?? '']));
+    const cells = Object.fromEntries(
+      columnNames.map((name, index) => [name, cellTexts[index] ?? '']),
+    );
     const result = rowSchema.safeParse(cells);
     if (!result.success) {
       const problems = result.error.issues.map(({ path: [columnName], message }) =>

@@ -1,8 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-const DEFAULT_MIRROR_DIRECTORY = resolve(__dirname, '../../../shared/sources');
+import { REPOSITORY_ROOT } from '../build/paths';
+
+const DEFAULT_MIRROR_DIRECTORY = join(REPOSITORY_ROOT, '../shared/sources');
 
 /** Returns the directory of the local copy of the public sources, which may not exist. */
 export function getMirrorDirectory(): string {

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 
 import { z } from 'zod';
 
 import { writeFileAtomically } from '../build/files';
+import { REPOSITORY_ROOT } from '../build/paths';
 import { readTable } from '../lexicon/readTable';
 import { getMirrorDirectory, hasMirrorFile, readMirrorFile } from './mirror';
 
@@ -27,7 +28,7 @@ interface DownloadOptions {
 
 const DEFAULT_DOWNLOAD_OPTIONS: DownloadOptions = {
   fetch,
-  cacheDirectory: resolve(__dirname, '../../.cache/sources'),
+  cacheDirectory: join(REPOSITORY_ROOT, '.cache/sources'),
   responseTimeoutMs: 5_000,
 };
 

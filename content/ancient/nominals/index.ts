@@ -1,8 +1,7 @@
-import { join } from 'node:path';
-
 import { readTable, readYaml } from '@/content/lexicon/readTable';
 
 import { getFrequencyPerMillion } from '../frequency';
+import { getLexiconPath } from '../paths';
 import { removeLengthMarks } from '../phonology/spelling';
 import type { AncientEntry } from '../types';
 import { generateNominalParadigm, type NominalLemma, type NominalPartOfSpeech } from './paradigm';
@@ -21,8 +20,6 @@ interface LexiconFiles {
   irregularFile?: string;
 }
 
-const LEXICON_DIRECTORY = join(__dirname, '../../lexicon/ancient');
-
 const LEXICON_FILES: LexiconFiles[] = [
   { partOfSpeech: 'noun', tableFile: 'nouns.tsv', irregularFile: 'irregularNouns.yaml' },
   {
@@ -36,7 +33,7 @@ const LEXICON_FILES: LexiconFiles[] = [
 ];
 
 function readIrregularCells(fileName: string, rows: NominalRow[]): Record<string, IrregularCells> {
-  const cellsByHeadword = readYaml(join(LEXICON_DIRECTORY, fileName), IRREGULAR_CELLS_BY_HEADWORD);
+  const cellsByHeadword = readYaml(getLexiconPath(fileName), IRREGULAR_CELLS_BY_HEADWORD);
   for (const headword of Object.keys(cellsByHeadword)) {
     const rowCount = rows.filter((row) => row.headword === headword).length;
     if (rowCount !== 1) {
@@ -70,10 +67,10 @@ function createEntry(lemma: NominalLemma, location: string): AncientEntry {
 
 /** Reads every Ancient word other than the verbs. */
 export function readAncientNominals(): AncientEntry[] {
-  const sharesByGroup = readSlotShares(join(LEXICON_DIRECTORY, 'nominalSlotShares.tsv'));
+  const sharesByGroup = readSlotShares(getLexiconPath('nominalSlotShares.tsv'));
   return LEXICON_FILES.flatMap(({ partOfSpeech, tableFile, irregularFile }) => {
     const rowSchema = partOfSpeech === 'noun' ? NOUN_ROW : NOMINAL_ROW;
-    const rows = readTable(join(LEXICON_DIRECTORY, tableFile), rowSchema);
+    const rows = readTable(getLexiconPath(tableFile), rowSchema);
     const cellsByHeadword = irregularFile ? readIrregularCells(irregularFile, rows) : {};
     return rows.map((row) => {
       const group = partOfSpeech === 'noun' ? `noun ${row.gender[0]}` : partOfSpeech;

@@ -1,11 +1,10 @@
-import { join } from 'node:path';
-
 import { z } from 'zod';
 
 import { readTable, readYaml } from '@/content/lexicon/readTable';
 import { FEATURE_VALUES } from '@/lib/grammar/features';
 
 import { PARTICIPLE_TYPES } from '../nominals/participles';
+import { getLexiconPath } from '../paths';
 import { removeLengthMarks } from '../phonology/spelling';
 import type { BaseVerb, Verb } from './conjugate';
 import { isPreverb } from './preverbs';
@@ -13,51 +12,49 @@ import { PART_NAMES, type PartName } from './principalParts';
 import { deriveRegularParts } from './regularVerbs';
 import { SYSTEM_CODES } from './systems';
 
-export const LEXICON_DIRECTORY = join(__dirname, '../../lexicon/ancient');
-
 /** The verbs whose principal parts are listed, by name. A digit tells homographs apart. */
-export type BaseVerbs = Map<string, BaseVerb>;
+type BaseVerbs = Map<string, BaseVerb>;
 
-export const wordListSchema = z.string().transform((cell) => cell.split(' ').filter(Boolean));
+export const WORD_LIST = z.string().transform((cell) => cell.split(' ').filter(Boolean));
 
-const partColumns = Object.fromEntries(PART_NAMES.map((name) => [name, wordListSchema]));
-const partsRowSchema = z.object({
+const PART_COLUMNS = Object.fromEntries(PART_NAMES.map((name) => [name, WORD_LIST]));
+const PRINCIPAL_PARTS_ROW = z.object({
   base: z.string().min(1),
-  ...(partColumns as Record<PartName, typeof wordListSchema>),
-  citedVariants: wordListSchema,
+  ...(PART_COLUMNS as Record<PartName, typeof WORD_LIST>),
+  citedVariants: WORD_LIST,
 });
 
-const personTableSchema = z
+const PERSON_TABLE = z
   .partialRecord(
     z.enum(FEATURE_VALUES.number),
     z.partialRecord(z.enum(FEATURE_VALUES.person), z.string()),
   )
   .optional();
 
-const participleSchema = z
+const PARTICIPLE = z
   .strictObject({ stem: z.string(), type: z.enum(PARTICIPLE_TYPES) })
   .transform(({ stem, type }) => ({ prefix: stem, type }));
 
-const conjugationSchema = z.strictObject({
-  indicative: personTableSchema,
-  past: personTableSchema,
-  subjunctive: personTableSchema,
-  optative: personTableSchema,
-  imperative: personTableSchema,
+const CONJUGATION = z.strictObject({
+  indicative: PERSON_TABLE,
+  past: PERSON_TABLE,
+  subjunctive: PERSON_TABLE,
+  optative: PERSON_TABLE,
+  imperative: PERSON_TABLE,
   infinitive: z.string().optional(),
-  participles: z.array(participleSchema).optional(),
+  participles: z.array(PARTICIPLE).optional(),
 });
 
-const irregularFormsSchema = z.record(
+const IRREGULAR_FORMS_BY_BASE = z.record(
   z.string(),
-  z.partialRecord(z.enum(SYSTEM_CODES), conjugationSchema),
+  z.partialRecord(z.enum(SYSTEM_CODES), CONJUGATION),
 );
 
 export function readBaseVerbs(): BaseVerbs {
-  const rows = readTable(join(LEXICON_DIRECTORY, 'verbPrincipalParts.tsv'), partsRowSchema);
+  const rows = readTable(getLexiconPath('verbPrincipalParts.tsv'), PRINCIPAL_PARTS_ROW);
   const irregularForms = readYaml(
-    join(LEXICON_DIRECTORY, 'verbIrregularForms.yaml'),
-    irregularFormsSchema,
+    getLexiconPath('verbIrregularForms.yaml'),
+    IRREGULAR_FORMS_BY_BASE,
   );
   return new Map(
     rows.map((row) => [
@@ -71,8 +68,9 @@ export function readBaseVerbs(): BaseVerbs {
 export function resolveVerb(composition: string, baseVerbs: BaseVerbs): Verb {
   const preverbs = composition.split('-');
   const base = preverbs.pop() ?? '';
-  if (!preverbs.every(isPreverb))
+  if (!preverbs.every(isPreverb)) {
     throw new Error(`unknown preverb in composition "${composition}"`);
+  }
   const baseVerb = baseVerbs.get(removeLengthMarks(base)) ?? { parts: deriveRegularParts(base) };
   return { preverbs, ...baseVerb };
 }

@@ -134,7 +134,8 @@ export function conjugateSystem(verbs: Verb[], systemCode: SystemCode): Inflecte
   }
 
   const infinitives = sources.flatMap(spellInfinitive);
-  if (infinitives.length > 0)
+  if (infinitives.length > 0) {
     forms.push(createForm({ mood: 'infinitive', ...system }, infinitives));
+  }
   return [...forms, ...participleForms];
 }

@@ -7,7 +7,7 @@ import type { ParticipleType } from '../nominals/participles';
  * The endings of one mood. The variants in a cell are separated by " / ", with the primary one
  * first. An ending that is written with an accent keeps it; any other form has recessive accent.
  */
-export type PersonTable = Partial<Record<GrammaticalNumber, Partial<Record<Person, string>>>>;
+type PersonTable = Partial<Record<GrammaticalNumber, Partial<Record<Person, string>>>>;
 
 /** `past` is the augmented indicative: the imperfect, the aorist or the pluperfect. */
 export const FINITE_TABLE_NAMES = [
@@ -19,7 +19,7 @@ export const FINITE_TABLE_NAMES = [
 ] as const;
 export type FiniteTableName = (typeof FINITE_TABLE_NAMES)[number];
 
-export interface Participle {
+interface Participle {
   /** The text between the tense stem and the suffix, such as the ο of λυόμενος. */
   prefix?: string;
   type: ParticipleType;

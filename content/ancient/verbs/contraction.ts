@@ -29,16 +29,16 @@ function contractEnding(stemVowel: StemVowel, ending: string, isOptative: boolea
 
 /** Returns the endings of τιμάω, ποιέω or δηλόω, which include the stem vowel (Smyth 385). */
 export function deriveContractEndings(stemVowel: StemVowel): VoicePair {
-  const contract = (ending: string, isOptative: boolean): string =>
+  const contractWithStemVowel = (ending: string, isOptative: boolean): string =>
     contractEnding(stemVowel, ending, isOptative);
   const contractsToOu = stemVowel === 'ε' || stemVowel === 'ο';
   return {
     active: {
-      ...mapEndings(UNCONTRACTED_ACTIVE, contract),
+      ...mapEndings(UNCONTRACTED_ACTIVE, contractWithStemVowel),
       participles: [{ type: contractsToOu ? 'έων' : 'άων' }],
     },
     middle: {
-      ...mapEndings(PRESENT_MIDDLE, contract),
+      ...mapEndings(PRESENT_MIDDLE, contractWithStemVowel),
       participles: [{ prefix: contractsToOu ? 'ου' : 'ω', type: 'μενος' }],
     },
   };

@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import { z } from 'zod';
 
 import { COMMON_COLUMNS, readTable } from '@/content/lexicon/readTable';
@@ -7,9 +5,10 @@ import { getCommonCount, type CommonCounts } from '@/content/studyOrder/commonCo
 import type { Paradigm } from '@/content/types';
 
 import { getFrequencyPerMillion } from '../frequency';
+import { getLexiconPath } from '../paths';
 import { removeLengthMarks } from '../phonology/spelling';
 import type { AncientEntry } from '../types';
-import { LEXICON_DIRECTORY, readBaseVerbs, resolveVerb, wordListSchema } from './baseVerbs';
+import { readBaseVerbs, resolveVerb, WORD_LIST } from './baseVerbs';
 import { generateVerbParadigm } from './paradigm';
 import { SYSTEM_CODES } from './systems';
 import { createSlotShareGetter, readSlotShares, SLOT_GROUPS } from './weights';
@@ -19,25 +18,25 @@ const COMMON_COUNTS: CommonCounts = [36, 18, 8];
 const IMPERSONAL_COMMON_COUNTS: CommonCounts = [8, 6, 4];
 
 /** A system in use and its number of Attic tokens, such as "aor.pass=12". */
-const systemSchema = z
+const SYSTEM_USAGE = z
   .string()
   .transform((text) => text.split('='))
   .pipe(z.tuple([z.enum(SYSTEM_CODES), COMMON_COLUMNS.frequency]))
   .transform(([code, tokenCount]) => ({ code, tokenCount }));
 
-const verbRowSchema = z
+const VERB_ROW = z
   .strictObject({
     ...COMMON_COLUMNS,
     tieBreakFrequency: COMMON_COLUMNS.frequency,
     /** The headword with its long vowels marked. Empty if it has none. */
     spelling: z.string(),
     /** Other headwords under which the verb can be looked up. */
-    aliases: wordListSchema,
+    aliases: WORD_LIST,
     /** The preverbs and the base verb, such as "συν-λέγω2", then the same for each variant. */
-    composition: wordListSchema.pipe(z.array(z.string()).min(1)),
-    systems: wordListSchema.pipe(z.array(systemSchema).min(1)),
+    composition: WORD_LIST.pipe(z.array(z.string()).min(1)),
+    systems: WORD_LIST.pipe(z.array(SYSTEM_USAGE).min(1)),
     /** The slots that hardly occur for this verb, which become common forms last. */
-    rareSlots: wordListSchema.pipe(z.array(z.enum(SLOT_GROUPS))),
+    rareSlots: WORD_LIST.pipe(z.array(z.enum(SLOT_GROUPS))),
     otherGlosses: z.string(),
   })
   .refine(({ spelling, headword }) => spelling === '' || removeLengthMarks(spelling) === headword, {
@@ -49,7 +48,7 @@ export function readAncientVerbs(): AncientEntry[] {
   const baseVerbs = readBaseVerbs();
   const getSlotShare = createSlotShareGetter(readSlotShares());
 
-  return readTable(join(LEXICON_DIRECTORY, 'verbs.tsv'), verbRowSchema).map((row) => {
+  return readTable(getLexiconPath('verbs.tsv'), VERB_ROW).map((row) => {
     const { id, headword, systems, gloss, usage, otherGlosses, etymology, location } = row;
     const generateParadigm = (rank: number): Paradigm => {
       const verbs = row.composition.map((composition) => resolveVerb(composition, baseVerbs));

@@ -6,7 +6,7 @@ import { attachPreverbs } from './preverbs';
 import type { SystemCode } from './systems';
 import { estimateWeights, type SlotGroup, type SlotShareGetter, type SystemForms } from './weights';
 
-export interface VerbLemma {
+interface VerbLemma {
   headword: string;
   /** The primary spelling, then its variants. */
   verbs: Verb[];
@@ -32,8 +32,9 @@ const PRINCIPAL_PART_SYSTEMS: SystemCode[][] = [
 /** An impersonal verb has the third person singular, the infinitive and the neuter participle. */
 function isImpersonalForm({ features }: InflectedForm): boolean {
   if (features.mood === 'infinitive') return true;
-  if (features.mood === 'participle')
+  if (features.mood === 'participle') {
     return features.gender === 'n' && features.case !== 'vocative';
+  }
   return features.person === 'third' && features.number === 'singular';
 }
 

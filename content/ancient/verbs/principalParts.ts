@@ -21,7 +21,7 @@ export type PartName = (typeof PART_NAMES)[number];
 export type PrincipalParts = Partial<Record<PartName, string[]>>;
 
 /** A stem with the endings of one voice. */
-export interface SystemStem extends Pick<TenseStem, 'stem' | 'augmentedStems'> {
+interface SystemStem extends Pick<TenseStem, 'stem' | 'augmentedStems'> {
   conjugation: Conjugation;
 }
 

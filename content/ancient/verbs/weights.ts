@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import { z } from 'zod';
 
 import { COMMON_COLUMNS, readTable } from '@/content/lexicon/readTable';
@@ -8,7 +6,7 @@ import type { InflectedForm } from '@/content/types';
 import type { Features } from '@/lib/grammar/features';
 import { getSlotCode } from '@/lib/grammar/slotCodes';
 
-import { LEXICON_DIRECTORY } from './baseVerbs';
+import { getLexiconPath } from '../paths';
 
 /** Returns a slot's fraction of the Attic verb tokens. */
 export type SlotShareGetter = (features: Features) => number;
@@ -35,7 +33,7 @@ const SLOT_GROUP_PREDICATES: Record<SlotGroup, (features: Features) => boolean> 
   imperative: ({ mood }) => mood === 'imperative',
 };
 
-const slotShareRowSchema = z.object({ slot: z.string(), perMillion: COMMON_COLUMNS.frequency });
+const SLOT_SHARE_ROW = z.object({ slot: z.string(), perMillion: COMMON_COLUMNS.frequency });
 
 /** A second aorist or perfect has the shares of the first, because the corpus tags them alike. */
 export function createSlotShareGetter(sharesBySlotCode: Map<string, number>): SlotShareGetter {
@@ -50,7 +48,7 @@ export function createSlotShareGetter(sharesBySlotCode: Map<string, number>): Sl
 }
 
 export function readSlotShares(): Map<string, number> {
-  const rows = readTable(join(LEXICON_DIRECTORY, 'verbSlotShares.tsv'), slotShareRowSchema);
+  const rows = readTable(getLexiconPath('verbSlotShares.tsv'), SLOT_SHARE_ROW);
   return new Map(rows.map(({ slot, perMillion }) => [slot, perMillion / 1e6]));
 }
 

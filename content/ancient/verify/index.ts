@@ -18,7 +18,7 @@ const REFERENCES = [
 const COVERAGE_CARD_COUNT = 2000;
 
 /** Compares the generated forms of `entries`, which are in rank order, with the public references. */
-export async function verifyAncient(entries: LexiconEntry[]): Promise<VerificationResult[]> {
+export function verifyAncient(entries: LexiconEntry[]): VerificationResult[] {
   const corpus = readAtticCorpus();
   return [
     ...REFERENCES.flatMap(({ name, readCells, minimumRate }) =>

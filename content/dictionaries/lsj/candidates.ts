@@ -60,15 +60,15 @@ export function createNarrowestCandidate(
   matchKind: MatchKind,
 ): Candidate {
   const senses = readSenses(entry, lemma);
-  const whole = {
+  const wholeEntry = {
     senses: createOutline(senses, lemma.partOfSpeech),
     matchKind,
     hasGrammarConflict: hasGrammarConflict(entry, lemma),
   };
-  const part = createSubentryCandidate(senses, lemma, matchKind);
-  const isSameNoun = lemma.partOfSpeech === 'noun' && !whole.hasGrammarConflict;
+  const subentry = createSubentryCandidate(senses, lemma, matchKind);
+  const isSameNoun = lemma.partOfSpeech === 'noun' && !wholeEntry.hasGrammarConflict;
   const missesGloss =
-    measureSenseOverlap(lemma.gloss, part.senses) === 0 &&
-    measureSenseOverlap(lemma.gloss, whole.senses) > 0;
-  return part.senses.length === 0 || isSameNoun || missesGloss ? whole : part;
+    measureSenseOverlap(lemma.gloss, subentry.senses) === 0 &&
+    measureSenseOverlap(lemma.gloss, wholeEntry.senses) > 0;
+  return subentry.senses.length === 0 || isSameNoun || missesGloss ? wholeEntry : subentry;
 }

@@ -145,8 +145,8 @@ export function readSenses(entry: LsjEntry, lemma: LemmaQuery): LabeledSense[] {
  */
 export function readOwnSenses(entry: LsjEntry, lemma: LemmaQuery): LabeledSense[] {
   const sections = locateSections(entry).map((section) => ({
-    ...section,
     senses: readSectionSenses(section, lemma),
+    ...section,
   }));
   const listSenses = (): LabeledSense[] => sections.flatMap(({ senses }) => senses);
   for (const glossSense of lemma.gloss.split(', ')) {

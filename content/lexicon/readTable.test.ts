@@ -35,12 +35,11 @@ describe('readTable', () => {
     ]);
   });
 
-  it('reads a byte order mark and CRLF line endings', () => {
-    const filePath = writeLines('nouns.tsv', [
-      `\uFEFF${HEADER}\r`,
-      'grc-logos\tλόγος\t1\tword\r',
-      '',
-    ]);
+  it.each([
+    ['a byte order mark', [`\uFEFF${HEADER}`, 'grc-logos\tλόγος\t1\tword']],
+    ['CRLF line endings', [`${HEADER}\r`, 'grc-logos\tλόγος\t1\tword\r', '']],
+  ])('reads a file with %s', (_description, lines) => {
+    const filePath = writeLines('nouns.tsv', lines);
 
     expect(readTable(filePath, ROW_SCHEMA)).toMatchObject([{ id: 'grc-logos', gloss: 'word' }]);
   });

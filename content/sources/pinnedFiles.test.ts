@@ -52,10 +52,15 @@ it('rejects a mirror file with another checksum', async () => {
   await expect(readText(fetchOffline)).rejects.toThrow(/words.txt.gz: expected SHA-256 ba7816bf/);
 });
 
-it('downloads the pinned commit when the mirror lacks the file', async () => {
+it('downloads a file that the mirror lacks', async () => {
+  await expect(readText(createFetch('abc'))).resolves.toBe('abc');
+});
+
+it('requests the pinned commit', async () => {
   const fetch = createFetch('abc');
 
-  await expect(readText(fetch)).resolves.toBe('abc');
+  await readText(fetch);
+
   expect(fetch.mock.calls[0][0]).toBe(
     'https://raw.githubusercontent.com/owner/name/0123456789012345678901234567890123456789/words.txt',
   );
@@ -77,15 +82,18 @@ it('does not cache a download with another checksum', async () => {
   await expect(readText(createFetch('abc'))).resolves.toBe('abc');
 });
 
-it.each([
+describe.each([
   ['fetch failed', fetchOffline],
   ['HTTP status 404', createFetch('', { status: 404 })],
   ['no response within 1 ms', fetchUntilAborted],
-])('reports the source as unavailable after "%s"', async (reason, fetch) => {
-  const result = readText(fetch);
+])('after "%s"', (reason, fetch) => {
+  it('reports the source as unavailable', async () => {
+    await expect(readText(fetch)).rejects.toBeInstanceOf(SourceUnavailableError);
+  });
 
-  await expect(result).rejects.toBeInstanceOf(SourceUnavailableError);
-  await expect(result).rejects.toThrow(reason);
+  it('names the reason in the error', async () => {
+    await expect(readText(fetch)).rejects.toThrow(reason);
+  });
 });
 
 it('lists the pinned files of one repository', () => {

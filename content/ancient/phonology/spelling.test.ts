@@ -1,7 +1,11 @@
 import { createForm } from './spelling';
 
-it('removes length marks and records where the ending starts', () => {
-  expect(createForm({}, ['τῑμ-ᾱ́ς'])).toMatchObject({ text: 'τιμάς', endingIndex: 3 });
+it('removes length marks', () => {
+  expect(createForm({}, ['τῑμ-ᾱ́ς']).text).toBe('τιμάς');
+});
+
+it('records where the ending starts', () => {
+  expect(createForm({}, ['τῑμ-ᾱ́ς']).endingIndex).toBe(3);
 });
 
 it('spells out a movable consonant as an alternative', () => {

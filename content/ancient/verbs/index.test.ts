@@ -4,8 +4,12 @@ import { readAncientVerbs } from '.';
 
 const entries = readAncientVerbs();
 
+function findEntry(headword) {
+  return entries.find((entry) => entry.headword === headword);
+}
+
 function generateParadigm(headword) {
-  return entries.find((entry) => entry.headword === headword).generateParadigm(1);
+  return findEntry(headword).generateParadigm(1);
 }
 
 function findForm(headword, slotCode) {
@@ -87,10 +91,11 @@ describe('readAncientVerbs', () => {
     expect(citationForm.features.voice).toBe('active');
   });
 
-  it('gives πράττω its vowel length and its alias', () => {
-    expect(entries.find((entry) => entry.id === 'grc-pratto')).toMatchObject({
-      phoneticSpelling: 'πρᾱ́ττω',
-      alternativeHeadwords: ['πράσσω'],
-    });
+  it('marks the long vowel in the phonetic spelling of πράττω', () => {
+    expect(findEntry('πράττω').phoneticSpelling).toBe('πρᾱ́ττω');
+  });
+
+  it('lists the alias of πράττω as an alternative headword', () => {
+    expect(findEntry('πράττω').alternativeHeadwords).toEqual(['πράσσω']);
   });
 });

@@ -44,16 +44,19 @@ it.each([
   ]);
 });
 
-it('keeps subsenses and omits examples and inflections', () => {
-  const page = formatPage(
-    '===Noun===',
-    '# stack',
-    '#: an example',
-    '## woodpile',
-    '# {{infl of|el|βλέμα||gen|s}}',
-  );
+it('keeps a subsense', () => {
+  const page = formatPage('===Noun===', '# stack', '## woodpile');
 
   expect(findOutline({ βλέμος: page })).toEqual(['1 stack', '2 woodpile']);
+});
+
+it.each([
+  ['an example', '#: an example'],
+  ['an inflection', '# {{infl of|el|βλέμα||gen|s}}'],
+])('omits %s', (_description, line) => {
+  const page = formatPage('===Noun===', '# stack', line);
+
+  expect(findOutline({ βλέμος: page })).toEqual(['1 stack']);
 });
 
 it('omits a line that only points to another page', () => {

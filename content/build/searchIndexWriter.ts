@@ -2,7 +2,7 @@ import type { Language } from '@/lib/grammar/categories';
 import { createSearchKey } from '@/lib/greek/searchKey';
 import { getMainWord } from '@/lib/lexicon/searchMainWord';
 
-import { removeGovernedCases, splitSenses } from '../glosses/glossColumns';
+import { removeGrammarLabels, splitSenses } from '../glosses/glossColumns';
 import { getOrCreateValue, memoize } from '../memoize';
 import type { InflectedForm, LexiconEntry } from '../types';
 import { KeyRegistry } from './keyRegistry';
@@ -27,7 +27,7 @@ interface EndingSet {
 
 function listTerms({ headword, alternativeHeadwords, gloss }: LexiconEntry): Set<string> {
   const headwords = [headword, ...alternativeHeadwords];
-  const senses = splitSenses(removeGovernedCases(gloss).replace(/[()!?]/g, ''));
+  const senses = splitSenses(removeGrammarLabels(gloss).replace(/[()!?]/g, ''));
   const glossWords = senses
     .flatMap((sense) => sense.split(/[ -]/))
     .filter((word) => word !== '' && !GLOSS_STOP_WORDS.includes(word));

@@ -7,7 +7,7 @@ import type {
 } from '@/lib/lexicon/etymology';
 
 import { measureGlossOverlap } from '../dictionaries/glossOverlap';
-import { removeGovernedCases } from '../glosses/glossColumns';
+import { removeGrammarLabels } from '../glosses/glossColumns';
 import { groupByKeys } from '../groupByKeys';
 import { getOrCreateValue } from '../memoize';
 import type { LexiconEntry } from '../types';
@@ -59,7 +59,7 @@ function resolveChain(
     return {
       languageName: namesLanguage ? LANGUAGE_NAMES[term.languageCode] : undefined,
       word: term.word,
-      gloss: term.gloss ?? (linkedEntry && removeGovernedCases(linkedEntry.gloss)),
+      gloss: term.gloss ?? (linkedEntry && removeGrammarLabels(linkedEntry.gloss)),
       lemmaId: linkedEntry?.id,
     };
   }

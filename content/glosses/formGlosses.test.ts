@@ -2,7 +2,7 @@ import { composeFormGloss } from '@/lib/glosses/composeFormGloss';
 import { FEATURE_NAMES, FEATURE_VALUES } from '@/lib/grammar/features';
 
 import { deriveGlossInflections } from './deriveGlossInflections';
-import { removeGovernedCases } from './glossColumns';
+import { removeGrammarLabels } from './glossColumns';
 
 /** Parses feature values separated by spaces, such as "aorist active third plural". */
 function parseFeatures(description) {
@@ -243,6 +243,6 @@ describe('gloss columns', () => {
     ['with (+ gen.), after (+ acc.)', 'with, after'],
     ['thing, money (pl.)', 'thing, money'],
   ])('removes the grammatical labels of "%s"', (gloss, expected) => {
-    expect(removeGovernedCases(gloss)).toBe(expected);
+    expect(removeGrammarLabels(gloss)).toBe(expected);
   });
 });

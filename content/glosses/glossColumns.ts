@@ -30,7 +30,7 @@ export function findPluralSense(gloss: string): string | undefined {
 }
 
 /** Returns `gloss` without its governed cases, such as " (+ gen.)", and without " (pl.)". */
-export function removeGovernedCases(gloss: string): string {
+export function removeGrammarLabels(gloss: string): string {
   return gloss.replace(/ \(\+ [^)]+\)/g, '').replace(PLURAL_LABEL, '');
 }
 

@@ -12,6 +12,8 @@ interface StudyOrderOptions {
   citationFeatures: Features | null;
   /** Selects forms that are common in addition to the most frequent, such as principal parts. */
   isAlwaysCommon?: (form: InflectedForm) => boolean;
+  /** Selects forms that are not common even if fewer than `commonCount` others remain. */
+  isNeverCommon?: (form: InflectedForm) => boolean;
 }
 
 function hasFeatures(form: InflectedForm, features: Features): boolean {
@@ -42,7 +44,8 @@ export function isSpelledLikeHeadword(
  * The form of an uninflected word is always common, because its card asks for the meaning.
  */
 export function orderStudyForms(forms: InflectedForm[], options: StudyOrderOptions): StudyForm[] {
-  const { headword, getWeight, commonCount, citationFeatures, isAlwaysCommon } = options;
+  const { headword, getWeight, commonCount, citationFeatures, isAlwaysCommon, isNeverCommon } =
+    options;
   const weightedForms = forms
     .map((form, index) => ({ form, weight: getWeight(form, index) }))
     .sort((first, second) => second.weight - first.weight);
@@ -55,7 +58,8 @@ export function orderStudyForms(forms: InflectedForm[], options: StudyOrderOptio
   const studyForms = weightedForms.map(({ form, weight }): StudyForm => {
     const { features, text, alternatives, endingIndex } = form;
     const isCitation = !isUninflected && form === citationForm;
-    const isCandidate = !isCitation && !isSpelledLikeHeadword(form, headword);
+    const isCandidate =
+      !isCitation && !isSpelledLikeHeadword(form, headword) && !isNeverCommon?.(form);
     if (isCandidate) candidateCount += 1;
     const isCommon =
       isUninflected ||

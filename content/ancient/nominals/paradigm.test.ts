@@ -55,6 +55,14 @@ it.each([
   );
 });
 
+it('keeps the plural and the vocative of a mass noun out of its common forms', () => {
+  const cells = { headword: 'ἄργυρος', class: 'λόγος', gender: 'm', usage: 'mass' };
+
+  const paradigm = generateParadigm('noun', cells);
+
+  expect(listCommonTexts(paradigm)).toEqual(['ἀργύρου', 'ἀργύρῳ', 'ἄργυρον']);
+});
+
 it('declines each spelling in its own class', () => {
   const cells = { headword: 'ὠφέλεια', spellings: 'ὠφέλεια / ὠφελίᾱ', class: 'μοῖρα / χώρα' };
 

@@ -38,6 +38,12 @@ function isDegreeCitation({ features }: InflectedForm): boolean {
   );
 }
 
+/** Selects the vocatives, and the plural of a mass noun that has a singular. */
+function isRareNounForm({ features }: InflectedForm, { usage, lacks }: NominalRow): boolean {
+  const hasRarePlural = usage === 'mass' && !lacks.includes('singular');
+  return features.case === 'vocative' || (hasRarePlural && features.number === 'plural');
+}
+
 export function generateNominalParadigm(lemma: NominalLemma, rank: number): Paradigm {
   const { row, partOfSpeech, irregularCells, slotShares } = lemma;
   const forms = generateNominalForms(row, partOfSpeech, irregularCells);
@@ -55,6 +61,7 @@ export function generateNominalParadigm(lemma: NominalLemma, rank: number): Para
       commonCount: getCommonCount(COMMON_COUNTS[partOfSpeech], rank),
       citationFeatures: citationForm.features,
       isAlwaysCommon: (form) => rank <= COMMON_DEGREE_MAX_RANK && isDegreeCitation(form),
+      isNeverCommon: (form) => partOfSpeech === 'noun' && isRareNounForm(form, row),
     }),
     citationSuffix: formatCitationSuffix(forms, citationForm, row.gender),
     principalParts: [],

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { relative } from 'node:path';
 
+import { parse } from 'csv-parse/sync';
 import { isNode, LineCounter, parseDocument } from 'yaml';
 import { z } from 'zod';
 
@@ -26,6 +27,9 @@ export const COMMON_COLUMNS = {
 /** A validated row with its `filePath:lineNumber`. */
 export type LocatedRow<Row> = Row & { location: string };
 
+/** Without quoting, each record is one line. */
+const TSV_OPTIONS = { delimiter: '\t', quote: false, bom: true, relaxColumnCount: true };
+
 function getDisplayPath(filePath: string): string {
   return relative(process.cwd(), filePath);
 }
@@ -35,18 +39,14 @@ export function readTable<Row extends object>(
   filePath: string,
   rowSchema: z.ZodType<Row>,
 ): LocatedRow<Row>[] {
-  // `TextDecoder` removes a byte order mark.
-  const [header, ...lines] = new TextDecoder()
-    .decode(readFileSync(filePath))
-    .split(/\r?\n/)
-    .map((text, index) => ({ text, lineNumber: index + 1 }))
-    .filter(({ text }) => text !== '');
-  const columnNames = header?.text.split('\t') ?? [];
+  const [header, ...lines] = parse(readFileSync(filePath), TSV_OPTIONS)
+    .map((cellTexts, index) => ({ cellTexts, lineNumber: index + 1 }))
+    .filter(({ cellTexts }) => cellTexts.some((cell) => cell !== ''));
+  const columnNames = header?.cellTexts ?? [];
   const displayPath = getDisplayPath(filePath);
 
-  return lines.map(({ text, lineNumber }) => {
+  return lines.map(({ cellTexts, lineNumber }) => {
     const location = `${displayPath}:${lineNumber}`;
-    const cellTexts = text.split('\t');
     if (cellTexts.length > columnNames.length) {
       throw new Error(
         `${location}: expected ${columnNames.length} cells, found ${cellTexts.length}`,

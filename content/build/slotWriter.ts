@@ -50,7 +50,6 @@ export class SlotWriter {
       'language',
       'deck',
       'code',
-      'features',
       ...FEATURE_NAMES,
     ]);
     this.insertSetMember = rowBuffer.prepareInsert('INSERT INTO slot_sets', [
@@ -75,14 +74,7 @@ export class SlotWriter {
       deck === 'noun' ? Object.assign({}, cell, { gender: entry.gender ?? undefined }) : cell;
     const slotKey = this.slots.getOrCreateKey(encodeSlot(entry.language, deck, features), (key) => {
       const featureValues = FEATURE_NAMES.map((name) => features[name] ?? null);
-      this.insertSlot([
-        key,
-        entry.language,
-        deck,
-        getSlotCode(cell),
-        JSON.stringify(features),
-        ...featureValues,
-      ]);
+      this.insertSlot([key, entry.language, deck, getSlotCode(cell), ...featureValues]);
     });
     return { deck, slotKey };
   }

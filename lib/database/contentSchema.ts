@@ -46,7 +46,6 @@ export const CONTENT_SCHEMA = `
     language TEXT NOT NULL,
     deck TEXT NOT NULL,
     code TEXT NOT NULL,
-    features TEXT NOT NULL, -- JSON of the columns below, which are for filtering
     tense TEXT, mood TEXT, voice TEXT, person TEXT, "case" TEXT,
     number TEXT, gender TEXT, degree TEXT, variant TEXT
   );

@@ -149,7 +149,7 @@ export function readOwnSenses(entry: LsjEntry, lemma: LemmaQuery): LabeledSense[
     ...section,
   }));
   const listSenses = (): LabeledSense[] => sections.flatMap(({ senses }) => senses);
-  for (const glossSense of lemma.gloss.split(', ')) {
+  for (const glossSense of splitSenses(removeGrammarLabels(lemma.gloss))) {
     if (measureSenseOverlap(glossSense, listSenses()) > 0) continue;
     for (const { sectionPath, divisionIndex, markedText, headings, senses } of sections) {
       const text = findItalicGloss(markedText, glossSense);

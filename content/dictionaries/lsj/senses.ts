@@ -1,3 +1,4 @@
+import { removeGrammarLabels, splitSenses } from '../../glosses/glossColumns';
 import { measureSenseOverlap } from '../selectCandidate';
 import type { LemmaQuery } from '../types';
 import { isExampleTranslation } from './examples';

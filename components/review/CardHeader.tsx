@@ -8,13 +8,14 @@ import { getGridRoute } from '@/components/grid/gridRoute';
 import { getLemmaRoute } from '@/components/lexicon/lemmaRoute';
 import { Button } from '@/components/ui/Button';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { QUEUE_COLORS } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
+import type { StudyCard } from '@/lib/cards/studyCard';
 import { DECK_LABELS } from '@/lib/grammar/labels';
-import type { Form } from '@/lib/lexicon/forms';
 
-/** The card's deck, and the links to its word. */
-export function CardHeader({ form }: { form: Form }): ReactNode {
+/** The card's deck, whether it is new, and the links to its word. */
+export function CardHeader({ studyCard: { form, card } }: { studyCard: StudyCard }): ReactNode {
   const router = useRouter();
   return (
     <View style={styles.header}>
@@ -24,6 +25,18 @@ export function CardHeader({ form }: { form: Form }): ReactNode {
         maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
         style={styles.deck}
       >
+        {card.state === 'new' && (
+          <>
+            <ThemedText
+              variant="captionEmphasis"
+              color={QUEUE_COLORS.new}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.bar}
+            >
+              New
+            </ThemedText>
+            {' · '}
+          </>
+        )}
         {DECK_LABELS[form.deck]}
       </ThemedText>
       <Button

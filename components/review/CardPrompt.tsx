@@ -16,7 +16,10 @@ interface CardPromptProps {
   isCompact: boolean;
 }
 
-export function CardPrompt({ studyCard: { lemma, form }, isCompact }: CardPromptProps): ReactNode {
+export function CardPrompt({
+  studyCard: { lemma, form, hasVariant },
+  isCompact,
+}: CardPromptProps): ReactNode {
   const headwordVariant = isCompact ? 'title' : 'prompt';
   const headwordStyle = useFittedGreekStyle(lemma.headword, headwordVariant, CARD_TEXT_INSET);
   const asksForMeaning = isUninflected(form);
@@ -25,7 +28,7 @@ export function CardPrompt({ studyCard: { lemma, form }, isCompact }: CardPrompt
         title: 'What does it mean?',
         detail: lemma.gender ? capitalizeText(FEATURE_LABELS.gender[lemma.gender]) : '',
       }
-    : getFormLabel(form.features);
+    : getFormLabel(form.features, hasVariant);
 
   return (
     <View style={{ gap: isCompact ? SPACE.xs : SPACE.lg }}>

@@ -32,6 +32,14 @@ describe('the front', () => {
     expect(screen.getByText('“they wrote”')).toBeOnTheScreen();
   });
 
+  it('says when a card is new', async () => {
+    await launchApp(await createTestDevice());
+
+    await pressButton('Start');
+
+    expect(screen.getByText('New · Articles')).toBeOnTheScreen();
+  });
+
   it('does not contain the answer, even for VoiceOver', async () => {
     await startSession(VERB_FORM_ID);
 

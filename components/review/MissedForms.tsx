@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { getGridRoute } from '@/components/grid/gridRoute';
 import { GreekRow } from '@/components/ui/GreekRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { capitalizeText, describeFeatures } from '@/lib/grammar/labels';
+import { describeFeatures } from '@/lib/grammar/labels';
 import { getFormGloss, isUninflected, type Form } from '@/lib/lexicon/forms';
 
 export function MissedForms({ forms }: { forms: Form[] }): ReactNode {
@@ -15,14 +15,15 @@ export function MissedForms({ forms }: { forms: Form[] }): ReactNode {
         <GreekRow
           key={form.id}
           title={form.text}
-          subtitle={
-            isUninflected(form)
-              ? `“${getFormGloss(form)}”`
-              : capitalizeText(describeFeatures(form.features))
-          }
+          subtitle={describeForm(form)}
           onPress={() => router.navigate(getGridRoute(form.lemmaId, [form.id]))}
         />
       ))}
     </RowGroup>
   );
+}
+
+function describeForm(form: Form): string {
+  const gloss = `“${getFormGloss(form)}”`;
+  return isUninflected(form) ? gloss : `${gloss} · ${describeFeatures(form.features)}`;
 }

@@ -41,7 +41,7 @@ export function ReviewCard({ studyCard, isRevealed, onTap, children }: ReviewCar
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Panel style={styles.card}>
-        <CardHeader form={studyCard.form} />
+        <CardHeader studyCard={studyCard} />
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="always"

@@ -29,6 +29,13 @@ it.each([
 });
 
 it.each([
+  [AORIST, 'First aorist indicative active', '3rd person plural'],
+  [DATIVE, 'Dative singular', 'Feminine, strong form'],
+])('tells the features %j apart from their variant', (features, title, detail) => {
+  expect(getFormLabel(features, true)).toEqual({ title, detail });
+});
+
+it.each([
   [AORIST, 'aorist indicative active, 3rd plural'],
   [DATIVE, 'dative singular feminine'],
   [{}, 'uninflected'],

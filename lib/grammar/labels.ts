@@ -63,20 +63,25 @@ interface FormLabel {
   detail: string;
 }
 
-/** Returns "Aorist indicative active" and "3rd person plural", or "Dative singular" and "Feminine". */
-export function getFormLabel(features: Features): FormLabel {
+/**
+ * Returns "Aorist indicative active" and "3rd person plural", or "Dative singular" and "Feminine".
+ * With `hasVariant`, the label says that the first formation or the strong form is meant.
+ */
+export function getFormLabel(features: Features, hasVariant = false): FormLabel {
   if (features.mood) {
     const agreement = features.person
       ? `${joinLabels(features, ['person'])} person ${joinLabels(features, ['number'])}`
       : joinLabels(features, ['case', 'number', 'gender']);
     return {
-      title: capitalizeText(describeConjugation(features)),
+      title: capitalizeText(`${hasVariant ? 'first ' : ''}${describeConjugation(features)}`),
       detail: capitalizeText(agreement),
     };
   }
+  const details = listLabels(features, ['gender', 'degree', 'variant']);
+  if (hasVariant) details.push('strong form');
   return {
     title: capitalizeText(joinLabels(features, ['case', 'number'])),
-    detail: capitalizeText(joinLabels(features, ['gender', 'degree', 'variant'], ', ')),
+    detail: capitalizeText(details.join(', ')),
   };
 }
 

@@ -1,8 +1,8 @@
 import { queryJsonArray } from '@/lib/database/queryAggregate';
 import { composeFormGloss, type GlossInflections } from '@/lib/glosses/composeFormGloss';
 import type { Deck } from '@/lib/grammar/categories';
-import type { Features, Gender } from '@/lib/grammar/features';
-import { createFormId, parseFormId, parseSlotCode } from '@/lib/grammar/slotCodes';
+import { FEATURE_VALUES, type Features, type Gender } from '@/lib/grammar/features';
+import { createFormId, getSlotCode, parseFormId, parseSlotCode } from '@/lib/grammar/slotCodes';
 import type { SqlReader } from '@/services/database';
 
 export interface Form {
@@ -47,13 +47,18 @@ export async function readLemmaForms(reader: SqlReader, lemmaId: string): Promis
 
 export async function readForm(reader: SqlReader, formId: string): Promise<Form | null> {
   const { lemmaId, slotCode } = parseFormId(formId);
-  const rows = await queryJsonArray<FormRow>(
-    reader,
-    `${SELECT_FORMS} AND slot_key IN (SELECT slot_key FROM slots WHERE code = ?)`,
-    [lemmaId, slotCode],
-  );
+  const rows = await readSlotRows(reader, lemmaId, [slotCode]);
   const [form] = await convertRows(reader, lemmaId, rows);
   return form ?? null;
+}
+
+/** Returns true if the cell of `form` also has a second formation (ἔστην) or a weak form (μοι). */
+export async function readHasVariant(reader: SqlReader, form: Form): Promise<boolean> {
+  if (form.features.variant) return false;
+  const slotCodes = FEATURE_VALUES.variant.map((variant) =>
+    getSlotCode({ ...form.features, variant }),
+  );
+  return (await readSlotRows(reader, form.lemmaId, slotCodes)).length > 0;
 }
 
 /** Returns the English of one form, such as "they wrote". */
@@ -70,6 +75,14 @@ export function isUninflected(form: Form): boolean {
 export function getSlotFeatures(slotCode: string, gender: Gender | null): Features {
   const features = parseSlotCode(slotCode);
   return gender && !features.gender ? { ...features, gender } : features;
+}
+
+function readSlotRows(reader: SqlReader, lemmaId: string, slotCodes: string[]): Promise<FormRow[]> {
+  return queryJsonArray(
+    reader,
+    `${SELECT_FORMS} AND slot_key IN (SELECT slot_key FROM json_each(?) CROSS JOIN slots ON code = value)`,
+    [lemmaId, JSON.stringify(slotCodes)],
+  );
 }
 
 async function convertRows(reader: SqlReader, lemmaId: string, rows: FormRow[]): Promise<Form[]> {

@@ -13,6 +13,7 @@ import { CARD_TEXT_INSET } from './cardLayout';
 import { useSingleLineGreekStyle } from './useSingleLineGreekStyle';
 
 const UNDERLINE_WIDTH = 3;
+const HIGHLIGHT_PADDING = 3;
 const GAP_MARK_SIZE = 12;
 
 /** The underlines differ in pattern, so that the diff does not rely on color. */
@@ -30,7 +31,9 @@ interface DiffLineProps {
 }
 
 export function DiffLine({ caption, text, words, variant }: DiffLineProps): ReactNode {
-  const textStyle = useSingleLineGreekStyle(text, variant, CARD_TEXT_INSET);
+  const highlightCount = words.flat().filter(({ kind }) => kind !== 'match').length;
+  const horizontalInset = CARD_TEXT_INSET + 2 * HIGHLIGHT_PADDING * highlightCount;
+  const textStyle = useSingleLineGreekStyle(text, variant, horizontalInset);
   return (
     <View>
       <ThemedText variant="caption" color="textSecondary" align="center">
@@ -113,7 +116,7 @@ const styles = StyleSheet.create({
   gap: { borderRadius: CORNER.control, justifyContent: 'flex-end' },
   highlight: {
     maxWidth: '100%',
-    paddingHorizontal: UNDERLINE_WIDTH,
+    paddingHorizontal: HIGHLIGHT_PADDING,
     paddingBottom: UNDERLINE_WIDTH,
     borderRadius: CORNER.control,
   },

@@ -50,6 +50,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'study-error': { url: '/?storage=unreadable', text: "Couldn't load this" },
 
   'review-front': { url: VERB_CARD, text: 'Tap to reveal' },
+  'review-new-card': { url: '/review?activeLang=ancient', text: 'Tap to reveal' },
   'review-answer': { url: VERB_CARD, steps: [showAnswer], text: 'έγραψαν' },
   'review-meaning': { url: MEANING_CARD, steps: [showAnswer], text: 'Again' },
   'review-longest-word': { url: LONGEST_WORD_CARD, steps: [showAnswer], text: 'Again' },
@@ -119,6 +120,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
 
   lexicon: { url: '/lexicon?activeLang=modern', text: 'είμαι' },
   'lexicon-search': { url: ANCIENT_LEXICON, steps: searchFor('ελεγ'), text: 'refute' },
+  'lexicon-from-rank': { url: ANCIENT_LEXICON, steps: searchFor('9995'), text: '#10,000' },
   'lexicon-no-match': { url: ANCIENT_LEXICON, steps: searchFor('ξξξ'), text: 'No match' },
   'lexicon-other-language': {
     url: ANCIENT_LEXICON,

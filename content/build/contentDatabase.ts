@@ -6,13 +6,13 @@ import { CONTENT_SCHEMA } from '@/lib/database/contentSchema';
 import type { Definition } from '@/lib/lexicon/definitions';
 
 import { resolveEtymologies } from '../etymology/resolveEtymologies';
+import { transcribeToIpa } from '../ipa/transcribe';
 import { CONTENT_DATE } from './contentVersion';
-import { LemmaWriter } from './lemmaWriter';
+import { LemmaWriter, type DetailedLemma } from './lemmaWriter';
 import type { RankedLemma } from './rankedLemmas';
 import { RowBuffer } from './rowBuffer';
 
-const LEMMAS_PER_BATCH = 10;
-const PROGRESS_INTERVAL = 200 * LEMMAS_PER_BATCH;
+const PROGRESS_INTERVAL = 2_000;
 
 /** Slightly more than the database needs per lemma before it is compacted. */
 const RESERVED_BYTES_PER_LEMMA = 5_500;
@@ -34,13 +34,33 @@ async function createEmptyDatabase(reservedByteCount: number): Promise<Database>
   );
 }
 
+/** Returns the result of `action`. The message of an error starts with `location`. */
+function runWithLocation<Result>(location: string, action: () => Result): Result {
+  try {
+    return action();
+  } catch (error) {
+    const message = error instanceof Error ? error.message : String(error);
+    throw new Error(message.startsWith(location) ? message : `${location}: ${message}`, {
+      cause: error,
+    });
+  }
+}
+
+function addDetails(lemmas: RankedLemma[]): DetailedLemma[] {
+  const etymologiesById = resolveEtymologies(lemmas.map(({ entry }) => entry));
+  return lemmas.map((lemma) => {
+    const { id, language, phoneticSpelling, location } = lemma.entry;
+    const ipa = runWithLocation(location, () => transcribeToIpa(phoneticSpelling, language));
+    return { ipa, etymology: etymologiesById.get(id), ...lemma };
+  });
+}
+
 /** Returns a complete content database without dictionary definitions or audio keys. */
 export async function createContentDatabase(
   lemmas: RankedLemma[],
   contentVersion: number,
   onProgress?: (lemmaCount: number) => void,
 ): Promise<Database> {
-  const etymologiesById = resolveEtymologies(lemmas.map(({ entry }) => entry));
   const database = await createEmptyDatabase(lemmas.length * RESERVED_BYTES_PER_LEMMA);
   database.run('BEGIN');
   database.run('INSERT INTO content_meta (content_version, built_at) VALUES (?, ?)', [
@@ -49,12 +69,14 @@ export async function createContentDatabase(
   ]);
 
   const rowBuffer = new RowBuffer(database);
-  const lemmaWriter = new LemmaWriter(rowBuffer, etymologiesById);
-  for (let startIndex = 0; startIndex < lemmas.length; startIndex += LEMMAS_PER_BATCH) {
-    const endIndex = Math.min(startIndex + LEMMAS_PER_BATCH, lemmas.length);
-    lemmaWriter.writeLemmas(lemmas.slice(startIndex, endIndex));
-    if (endIndex % PROGRESS_INTERVAL === 0) {
-      onProgress?.(endIndex);
+  const lemmaWriter = new LemmaWriter(rowBuffer);
+  // Work on headwords is several times faster in a pass of its own than between paradigms, which
+  // evict its code and tables from the processor's cache.
+  for (const lemma of lemmas) lemmaWriter.writeSearchTerms(lemma);
+  for (const [index, lemma] of addDetails(lemmas).entries()) {
+    runWithLocation(lemma.entry.location, () => lemmaWriter.writeLemma(lemma));
+    if ((index + 1) % PROGRESS_INTERVAL === 0) {
+      onProgress?.(index + 1);
       // Yields to the event loop, so that a failed background task stops the build early.
       await setImmediate();
     }

@@ -2,19 +2,17 @@ import type { Etymology } from '@/lib/lexicon/etymology';
 
 import { createGlossDefinitions } from '../dictionaries/loadDefinitions';
 import { deriveGlossInflections, isFeatureless } from '../glosses/deriveGlossInflections';
-import { transcribeToIpa } from '../ipa/transcribe';
 import { GREEK_TEXT_PATTERN } from '../lexicon/readTable';
 import { isSpelledLikeHeadword } from '../studyOrder/orderStudyForms';
-import type { Paradigm, StudyForm } from '../types';
+import type { StudyForm } from '../types';
 import type { RankedLemma } from './rankedLemmas';
 import type { RowBuffer, RowInserter } from './rowBuffer';
 import { SearchIndexWriter } from './searchIndexWriter';
 import { SlotWriter } from './slotWriter';
 
-interface InflectedLemma extends RankedLemma {
-  paradigm: Paradigm;
-  /** The forms whose shares count toward the lemma instead of a card. */
-  citationForms: StudyForm[];
+export interface DetailedLemma extends RankedLemma {
+  ipa: string;
+  etymology: Etymology | undefined;
 }
 
 const BASIS_POINTS_PER_UNIT = 10_000;
@@ -43,27 +41,6 @@ function validateForms(lemmaId: string, forms: StudyForm[]): void {
   }
 }
 
-function addLocation(error: unknown, location: string): Error {
-  const message = error instanceof Error ? error.message : String(error);
-  return new Error(message.startsWith(location) ? message : `${location}: ${message}`, {
-    cause: error,
-  });
-}
-
-/** Returns the result of `step` for each lemma. An error names the location of the lemma's row. */
-function runStep<Lemma extends RankedLemma, Result>(
-  lemmas: Lemma[],
-  step: (lemma: Lemma) => Result,
-): Result[] {
-  return lemmas.map((lemma) => {
-    try {
-      return step(lemma);
-    } catch (error) {
-      throw addLocation(error, lemma.entry.location);
-    }
-  });
-}
-
 /** Writes every row that follows from a lexicon entry. The definition is the entry's own gloss. */
 export class LemmaWriter {
   private readonly slotWriter: SlotWriter;
@@ -72,10 +49,7 @@ export class LemmaWriter {
   private readonly insertDetails: RowInserter;
   private readonly insertForm: RowInserter;
 
-  constructor(
-    rowBuffer: RowBuffer,
-    private readonly etymologiesById: Map<string, Etymology>,
-  ) {
+  constructor(rowBuffer: RowBuffer) {
     this.slotWriter = new SlotWriter(rowBuffer);
     this.searchIndexWriter = new SearchIndexWriter(rowBuffer);
     this.insertLemma = rowBuffer.prepareInsert('INSERT INTO lemmas', [
@@ -111,32 +85,18 @@ export class LemmaWriter {
     ]);
   }
 
-  /**
-   * Runs each step for all `lemmas` before the next step. The code and tables of a step then stay
-   * in the processor's cache, which is much faster than running all steps for one lemma at a time.
-   */
-  writeLemmas(lemmas: RankedLemma[]): void {
-    const inflectedLemmas = runStep(lemmas, (lemma) => this.inflectLemma(lemma));
-    runStep(inflectedLemmas, (lemma) => this.writeLemma(lemma));
-    runStep(inflectedLemmas, (lemma) => this.writeDetails(lemma));
-    runStep(inflectedLemmas, (lemma) => this.writeForms(lemma));
-    runStep(lemmas, (lemma) => this.searchIndexWriter.writeTerms(lemma));
+  writeSearchTerms(lemma: RankedLemma): void {
+    this.searchIndexWriter.writeTerms(lemma);
   }
 
-  private inflectLemma(lemma: RankedLemma): InflectedLemma {
-    const { entry } = lemma;
-    const paradigm = entry.generateParadigm();
-    validateForms(entry.id, paradigm.forms);
-    return {
-      paradigm,
-      citationForms: paradigm.forms.filter((form) => countsAsCitation(form, entry.headword)),
-      ...lemma,
-    };
-  }
+  /** Writes all rows but the search terms. */
+  writeLemma(lemma: DetailedLemma): void {
+    const { lemmaKey, frequencyRank, entry, ipa, etymology } = lemma;
+    const { forms, citationSuffix, principalParts } = entry.generateParadigm();
+    validateForms(entry.id, forms);
+    const cells = forms.map((form) => form.features);
+    const citationForms = forms.filter((form) => countsAsCitation(form, entry.headword));
 
-  private writeLemma(lemma: InflectedLemma): void {
-    const { lemmaKey, frequencyRank, entry, paradigm, citationForms } = lemma;
-    const cells = paradigm.forms.map((form) => form.features);
     this.insertLemma([
       lemmaKey,
       entry.id,
@@ -150,23 +110,16 @@ export class LemmaWriter {
       JSON.stringify(deriveGlossInflections(entry, cells)),
       convertToBasisPoints(citationForms.reduce((sum, form) => sum + form.share, 0)),
     ]);
-  }
-
-  private writeDetails({ lemmaKey, entry, paradigm }: InflectedLemma): void {
-    const etymology = this.etymologiesById.get(entry.id);
     this.insertDetails([
       lemmaKey,
-      paradigm.citationSuffix,
-      JSON.stringify(paradigm.principalParts),
-      transcribeToIpa(entry.phoneticSpelling, entry.language),
+      citationSuffix,
+      JSON.stringify(principalParts),
+      ipa,
       etymology ? JSON.stringify(etymology) : null,
       JSON.stringify(createGlossDefinitions(entry)),
     ]);
-  }
 
-  private writeForms(lemma: InflectedLemma): void {
-    const { lemmaKey, entry, paradigm, citationForms } = lemma;
-    const slottedForms = this.slotWriter.assignSlots(entry, paradigm.forms);
+    const slottedForms = this.slotWriter.assignSlots(entry, forms);
     for (const { form, slotKey, studyOrder } of slottedForms) {
       this.insertForm([
         lemmaKey,

@@ -70,8 +70,9 @@ export function estimateWeights(
         : getSlotShare(features),
     );
     const systemShare = shares.reduce((sum, share) => sum + share, 0);
-    for (const share of shares)
+    for (const share of shares) {
       weights.push(share * (tokenCount / systemShare + PRIOR_TOKEN_COUNT));
+    }
   }
   return weights;
 }

@@ -2,7 +2,13 @@ import type { GlossInflections } from '@/lib/glosses/glossInflections';
 import { FEATURE_NAMES, type Features } from '@/lib/grammar/features';
 
 import type { GlossColumns, LexiconEntry } from '../types';
-import { findPluralSense, getFirstSense, parseUsage } from './glossColumns';
+import {
+  findLabeledSense,
+  getFirstSense,
+  parseUsage,
+  PLURAL_LABEL,
+  VOCATIVE_LABEL,
+} from './glossColumns';
 import { deriveAdjectiveInflections, deriveNounInflections } from './nominalInflections';
 import { derivePronounInflections, isDeterminer } from './pronounInflections';
 import { deriveVerbInflections } from './verbInflections';
@@ -23,8 +29,13 @@ export function deriveGlossInflections(
   if (cells.every(isFeatureless)) return { kind: 'uninflected', text: gloss };
   if (partOfSpeech === 'verb') return deriveVerbInflections(headword, entry, cells);
   if (partOfSpeech === 'noun') {
-    const plural = findPluralSense(gloss);
-    return plural ? { kind: 'noun', singular: sense, plural } : deriveNounInflections(sense, flags);
+    const plural = findLabeledSense(gloss, PLURAL_LABEL);
+    const vocative = findLabeledSense(gloss, VOCATIVE_LABEL);
+    return {
+      ...deriveNounInflections(sense, flags),
+      ...(plural && { plural }),
+      ...(vocative && { vocative }),
+    };
   }
   if (partOfSpeech === 'pronoun' || partOfSpeech === 'article' || isDeterminer(sense)) {
     return derivePronounInflections(gloss);

@@ -24,6 +24,7 @@ const LEXICON = {
   modern: {
     ακούω: verb('hear', { otherGlosses: 'imperative=listen' }),
     βρέχει: verb('rain', { usage: 'impersonal intransitive' }),
+    βρίσκω: verb('find', { otherGlosses: 'passive=be located; passivePerfective=be found' }),
     γνωρίζω: verb('know', { usage: 'stative', otherGlosses: 'perfective=meet' }),
     γράφω: verb('write'),
     έρχομαι: verb('come', { usage: 'intransitive' }),
@@ -32,12 +33,14 @@ const LEXICON = {
     μπορώ: verb('be able'),
     πρέπει: verb('be necessary', { usage: 'impersonal' }),
     σηκώνω: verb('lift', { otherGlosses: 'passive=get up' }),
+    στέκομαι: verb('stand', { usage: 'intransitive', otherGlosses: 'imperative=wait' }),
     φοβάμαι: verb('be afraid'),
     αυτός: nominal('pronoun', 'he, this'),
     γνωστός: nominal('adjective', 'known'),
     εγώ: nominal('pronoun', 'I'),
     ένας: nominal('article', 'a'),
     καλός: nominal('adjective', 'good'),
+    κύριος: nominal('noun', 'gentleman, sir (voc.)'),
     φίλος: nominal('noun', 'friend'),
     χθεσινός: nominal('adjective', "yesterday's"),
   },
@@ -128,6 +131,9 @@ describe('Modern form glosses', () => {
     ['γνωρίζω', 'imperfect indicative active first singular', 'I knew'],
     ['γνωρίζω', 'aorist indicative active first singular', 'I met'],
     ['ακούω', 'present imperative active second singular', 'listen!'],
+    ['στέκομαι', 'aorist imperative passive second singular', 'wait!'],
+    ['βρίσκω', 'present indicative passive first singular', 'I am located'],
+    ['βρίσκω', 'aorist indicative passive first singular', 'I was found'],
     ['καλός', 'nominative plural f', 'good ones'],
     ['καλός', 'nominative plural n', 'good ones'],
     ['καλός', 'nominative singular m comparative', 'better one'],
@@ -139,6 +145,8 @@ describe('Modern form glosses', () => {
     ['αυτός', 'accusative plural m weak', 'them'],
     ['αυτός', 'genitive plural m weak', 'their, to them'],
     ['φίλος', 'vocative singular', 'friend!'],
+    ['κύριος', 'vocative singular', 'sir!'],
+    ['κύριος', 'vocative plural', 'gentlemen!'],
     ['εγώ', 'genitive singular weak', 'my, to me'],
     ['ένας', 'genitive singular f', 'of a'],
   ])('glosses %s, %s as "%s"', (headword, description, expected) => {
@@ -242,6 +250,7 @@ describe('gloss columns', () => {
   it.each([
     ['with (+ gen.), after (+ acc.)', 'with, after'],
     ['thing, money (pl.)', 'thing, money'],
+    ['gentleman, sir (voc.)', 'gentleman, sir'],
   ])('removes the grammatical labels of "%s"', (gloss, expected) => {
     expect(removeGrammarLabels(gloss)).toBe(expected);
   });

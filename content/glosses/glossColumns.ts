@@ -20,18 +20,22 @@ export function getFirstSense(gloss: string): string {
   return splitSenses(gloss)[0] ?? gloss;
 }
 
-const PLURAL_LABEL = ' (pl.)';
+export const PLURAL_LABEL = ' (pl.)';
+export const VOCATIVE_LABEL = ' (voc.)';
 
-/** Returns the sense that a noun has in the plural: "money" for "thing, money (pl.)". */
-export function findPluralSense(gloss: string): string | undefined {
+/** Returns the sense of `gloss` that ends in `label`: "money" for "thing, money (pl.)". */
+export function findLabeledSense(gloss: string, label: string): string | undefined {
   return splitSenses(gloss)
-    .find((sense) => sense.endsWith(PLURAL_LABEL))
-    ?.replace(PLURAL_LABEL, '');
+    .find((sense) => sense.endsWith(label))
+    ?.replace(label, '');
 }
 
-/** Returns `gloss` without its governed cases, such as " (+ gen.)", and without " (pl.)". */
+/** Returns `gloss` without its governed cases, such as " (+ gen.)", " (pl.)" and " (voc.)". */
 export function removeGrammarLabels(gloss: string): string {
-  return gloss.replace(/ \(\+ [^)]+\)/g, '').replace(PLURAL_LABEL, '');
+  return gloss
+    .replace(/ \(\+ [^)]+\)/g, '')
+    .replace(PLURAL_LABEL, '')
+    .replace(VOCATIVE_LABEL, '');
 }
 
 export function parseUsage(usage: string): UsageFlag[] {

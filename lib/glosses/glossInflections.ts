@@ -29,6 +29,7 @@ export const OTHER_SENSE_KEYS = [
   'secondPerfect',
   'perfect',
   'perfective',
+  'passivePerfective',
   'imperative',
   'participle',
 ] as const;
@@ -50,6 +51,8 @@ export interface NounInflections {
   kind: 'noun';
   singular: string;
   plural: string;
+  /** The singular term of address, if it differs: "sir" for "gentleman". */
+  vocative?: string;
 }
 
 /** A degree that is formed with "more" or "most" is absent. */

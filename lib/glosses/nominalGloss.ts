@@ -27,7 +27,10 @@ export function composeNounGloss(
   features: Features,
   language: Language,
 ): string {
-  return markCase(noun[features.number ?? 'singular'], features, language);
+  const { number = 'singular' } = features;
+  const isVocativeSingular = features.case === 'vocative' && number === 'singular';
+  const nounPhrase = isVocativeSingular && noun.vocative ? noun.vocative : noun[number];
+  return markCase(nounPhrase, features, language);
 }
 
 function inflectDegree(

@@ -38,10 +38,14 @@ function lacksActive(verb: VerbInflections, tense: Tense): boolean {
   return verb.deponent !== undefined || verb.tensesWithoutActive?.includes(tense) === true;
 }
 
-function resolveActive(verb: VerbInflections, { tense = 'present', mood }: Features): VoiceMeaning {
+function isPerfective({ tense = 'present' }: Features): boolean {
+  return !IMPERFECTIVE_TENSES.includes(tense);
+}
+
+function resolveActive(verb: VerbInflections, features: Features): VoiceMeaning {
   const { main, perfective, imperative } = verb.senses;
-  if (imperative && mood === 'imperative') return createActiveMeaning(imperative);
-  if (perfective && !IMPERFECTIVE_TENSES.includes(tense)) return createActiveMeaning(perfective);
+  if (imperative && features.mood === 'imperative') return createActiveMeaning(imperative);
+  if (perfective && isPerfective(features)) return createActiveMeaning(perfective);
   return createActiveMeaning(main);
 }
 
@@ -54,17 +58,22 @@ function resolveMiddle(verb: VerbInflections, tense: Tense): VoiceMeaning {
   return { sense: main, diathesis: 'benefactive' };
 }
 
-function resolvePassive(verb: VerbInflections): VoiceMeaning {
-  const { main, middle, passive } = verb.senses;
+function resolvePassive(verb: VerbInflections, features: Features): VoiceMeaning {
+  const { main, middle, passive, passivePerfective } = verb.senses;
+  if (passivePerfective && isPerfective(features)) return createActiveMeaning(passivePerfective);
   if (passive) return createActiveMeaning(passive);
-  if (verb.deponent === 'passive' || main.isIntransitive)
-    return createActiveMeaning(middle ?? main);
+  if (verb.deponent === 'passive') {
+    return middle ? createActiveMeaning(middle) : resolveActive(verb, features);
+  }
+  if (main.isIntransitive) return createActiveMeaning(middle ?? main);
   return { sense: main, diathesis: 'passive' };
 }
 
-function resolveMediopassive(verb: VerbInflections): VoiceMeaning {
+function resolveMediopassive(verb: VerbInflections, features: Features): VoiceMeaning {
   const { main, middle } = verb.senses;
-  return middle || verb.deponent ? createActiveMeaning(middle ?? main) : resolvePassive(verb);
+  return middle || verb.deponent
+    ? createActiveMeaning(middle ?? main)
+    : resolvePassive(verb, features);
 }
 
 function findPresentMeaningSense(verb: VerbInflections, features: Features): VerbSense | undefined {
@@ -104,8 +113,8 @@ export function resolveVerbMeaning(verb: VerbInflections, features: Features): V
     case 'middle':
       return { ...resolveMiddle(verb, tense), tense };
     case 'passive':
-      return { ...resolvePassive(verb), tense };
+      return { ...resolvePassive(verb, features), tense };
     case 'mediopassive':
-      return { ...resolveMediopassive(verb), tense };
+      return { ...resolveMediopassive(verb, features), tense };
   }
 }

@@ -47,7 +47,8 @@
 
 κανένας:
   m.singular: { nominative: καν-ένας/καν-είς, genitive: καν-ενός, accusative: καν-έναν/καν-ένα }
-  f.singular: { nominative: καμ-ία/καμ-ιά, genitive: καμ-ίας/καμ-ιάς, accusative: καμ-ία/καμ-ιά }
+  f.singular:
+    { nominative: καμ-ία/καμ-ιά, genitive: καμ-ίας/καμ-ιάς, accusative: καμ-ία/καμ-ιά/καμ-ιάν }
   n.singular: { nominative: καν-ένα, genitive: καν-ενός, accusative: καν-ένα }
 
 καθένας:

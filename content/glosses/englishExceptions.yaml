@@ -164,6 +164,7 @@ plurals:
   plethron: plethra
   polemarch: polemarchs
   rain: rains
+  résumé: résumés
   rhinoceros: rhinoceroses
   specimen: specimens
   spectrum: spectra

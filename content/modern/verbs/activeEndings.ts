@@ -119,6 +119,11 @@ export const PERFECTIVE_ENDINGS = {
 export const PAST_TENSE_ENDINGS = {
   // έγραψα
   α: PAST_ENDINGS,
+  // A learned augment, which is not used before the two-syllable endings: διηύθυνα, διευθύναμε
+  'α(αν)': {
+    singular: PAST_ENDINGS.singular,
+    plural: { first: [], second: [], third: ['αν'] },
+  },
   // γράφτηκα
   ηκα: {
     singular: { first: ['ηκα'], second: ['ηκες'], third: ['ηκε'] },

@@ -1,33 +1,36 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { GreekKeyboard } from '@/components/keyboard/GreekKeyboard';
 import { useSetting, useUpdateSetting } from '@/hooks/useSettings';
-import type { StudyCard } from '@/lib/cards/studyCard';
 import { findInputError } from '@/lib/typing/inputError';
 import { EMPTY_FIELD, type FieldState } from '@/lib/typing/keyboard';
 import { getParticle } from '@/lib/typing/particle';
+import type { Turn } from '@/stores/sessionStore';
 
 import { AnswerField } from './AnswerField';
 import type { TapGuard } from './useDoubleTapGuard';
+import { useTurnState } from './useTurnState';
 
 interface AnswerEditorProps {
-  studyCard: StudyCard;
+  turn: Turn;
+  /** A closed editor takes no space, and keeps its keys mounted for the next card. */
+  isOpen: boolean;
   guardTap: TapGuard;
   /** Called only with text that can be graded. */
   onSubmit: (typed: string) => void;
 }
 
 /** The answer field and the keyboard that edits it. */
-export function AnswerEditor({ studyCard, guardTap, onSubmit }: AnswerEditorProps): ReactNode {
+export function AnswerEditor({ turn, isOpen, guardTap, onSubmit }: AnswerEditorProps): ReactNode {
   const usesSystemKeyboard = useSetting('keyboard') === 'system';
   const updateSetting = useUpdateSetting();
   const isScreenFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
-  const [field, setField] = useState(EMPTY_FIELD);
+  const [field, setField] = useTurnState(turn, EMPTY_FIELD);
   // After the first rejection, the message follows the text until the learner has corrected it.
-  const [wasRejected, setWasRejected] = useState(false);
+  const [wasRejected, setWasRejected] = useTurnState(turn, false);
   const inputError = findInputError(field.text);
 
   useEffect(() => {
@@ -50,23 +53,30 @@ export function AnswerEditor({ studyCard, guardTap, onSubmit }: AnswerEditorProp
 
   return (
     <>
-      <AnswerField
-        ref={inputRef}
-        field={field}
-        particle={getParticle(studyCard.form.text)}
-        errorMessage={wasRejected ? inputError : null}
-        usesSystemKeyboard={usesSystemKeyboard}
-        onChange={(changes) => setField((currentField) => ({ ...currentField, ...changes }))}
-        onSubmit={submitText}
-      />
-      <GreekKeyboard
-        language={studyCard.lemma.language}
-        field={field}
-        isCollapsed={usesSystemKeyboard}
-        onEdit={editField}
-        onSwitchKeyboard={() => guardTap(switchKeyboard)}
-        onCheck={() => guardTap(submitText)}
-      />
+      {isOpen && (
+        <AnswerField
+          ref={inputRef}
+          field={field}
+          particle={getParticle(turn.form.text)}
+          errorMessage={wasRejected ? inputError : null}
+          usesSystemKeyboard={usesSystemKeyboard}
+          onChange={(changes) => setField((currentField) => ({ ...currentField, ...changes }))}
+          onSubmit={submitText}
+        />
+      )}
+      <View collapsable={false} aria-hidden={!isOpen} style={!isOpen && styles.closed}>
+        {' '}
+        <GreekKeyboard
+          language={turn.lemma.language}
+          field={field}
+          isCollapsed={usesSystemKeyboard}
+          onEdit={editField}
+          onSwitchKeyboard={() => guardTap(switchKeyboard)}
+          onCheck={() => guardTap(submitText)}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({ closed: { height: 0, overflow: 'hidden' } });

@@ -5,6 +5,7 @@ import { GreekText } from '@/components/ui/GreekText';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { useFittedGreekStyle } from '@/components/ui/useFittedGreekStyle';
 import { SPACE } from '@/constants/layout';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import type { StudyCard } from '@/lib/cards/studyCard';
 import { capitalizeText, FEATURE_LABELS, getFormLabel } from '@/lib/grammar/labels';
 import { getFormGloss, isUninflected } from '@/lib/lexicon/forms';
@@ -20,6 +21,7 @@ export function CardPrompt({
   studyCard: { lemma, form, hasVariant },
   isCompact,
 }: CardPromptProps): ReactNode {
+  const headwordRef = useScreenReaderFocus();
   const headwordVariant = isCompact ? 'title' : 'prompt';
   const headwordStyle = useFittedGreekStyle(lemma.headword, headwordVariant, CARD_TEXT_INSET);
   const asksForMeaning = isUninflected(form);
@@ -33,9 +35,11 @@ export function CardPrompt({
   return (
     <View style={{ gap: isCompact ? SPACE.xs : SPACE.lg }}>
       <View>
-        <GreekText variant={headwordVariant} align="center" style={headwordStyle}>
-          {lemma.headword}
-        </GreekText>
+        <View ref={headwordRef} accessible aria-label={lemma.headword} accessibilityLanguage="el">
+          <GreekText variant={headwordVariant} align="center" style={headwordStyle}>
+            {lemma.headword}
+          </GreekText>
+        </View>
         {!asksForMeaning && (
           <ThemedText color="textSecondary" align="center">
             {lemma.gloss}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -13,6 +13,7 @@ import { FlipIn } from './FlipIn';
 import { GRADE_BUTTON_HEIGHT, GradeButtons } from './GradeButtons';
 import { ReviewCard } from './ReviewCard';
 import type { TapGuard } from './useDoubleTapGuard';
+import { useTurnState } from './useTurnState';
 
 interface FlashcardTurnProps {
   turn: Turn;
@@ -22,16 +23,12 @@ interface FlashcardTurnProps {
 
 /** A self-graded card. The answer is not rendered until it is revealed, so VoiceOver cannot read it. */
 export function FlashcardTurn({ turn, guardTap, onGrade }: FlashcardTurnProps): ReactNode {
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [isRevealed, setIsRevealed] = useTurnState(turn, false);
   const revealAnswer = (): void => setIsRevealed(true);
 
   return (
     <>
-      <ReviewCard
-        studyCard={turn}
-        isRevealed={isRevealed}
-        onTap={isRevealed ? undefined : revealAnswer}
-      >
+      <ReviewCard turn={turn} isRevealed={isRevealed} onTap={isRevealed ? undefined : revealAnswer}>
         {isRevealed ? (
           <FlipIn>
             <CardAnswer studyCard={turn} />

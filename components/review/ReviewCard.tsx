@@ -6,7 +6,7 @@ import { Divider } from '@/components/ui/Divider';
 import { Panel } from '@/components/ui/Panel';
 import { CONTENT_COLUMN, CORNER, GUTTER, SPACE } from '@/constants/layout';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
-import type { StudyCard } from '@/lib/cards/studyCard';
+import type { Turn } from '@/stores/sessionStore';
 
 import { CardHeader } from './CardHeader';
 import { CardPrompt } from './CardPrompt';
@@ -15,14 +15,14 @@ import { CardPrompt } from './CardPrompt';
 const ANSWER_HEIGHT_RATIO = 0.29;
 
 interface ReviewCardProps {
-  studyCard: StudyCard;
+  turn: Turn;
   isRevealed: boolean;
   onTap?: () => void;
   /** The answer area, below the prompt, or null for a card without one. */
   children: ReactNode;
 }
 
-export function ReviewCard({ studyCard, isRevealed, onTap, children }: ReviewCardProps): ReactNode {
+export function ReviewCard({ turn, isRevealed, onTap, children }: ReviewCardProps): ReactNode {
   const { height } = useWindowDimensions();
   const isCompact = useIsShortWindow();
   const scrollRef = useRef<ScrollView>(null);
@@ -34,14 +34,15 @@ export function ReviewCard({ studyCard, isRevealed, onTap, children }: ReviewCar
     .onStart(() => onTap?.());
 
   // With large text, the answer starts below the visible part of the card.
+  const scrollOffset = isRevealed ? answerOffset : 0;
   useEffect(() => {
-    if (isRevealed) scrollRef.current?.scrollTo({ y: answerOffset, animated: false });
-  }, [isRevealed, answerOffset]);
+    scrollRef.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [scrollOffset, turn]);
 
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Panel style={styles.card}>
-        <CardHeader studyCard={studyCard} />
+        <CardHeader studyCard={turn} />
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="always"
@@ -51,7 +52,7 @@ export function ReviewCard({ studyCard, isRevealed, onTap, children }: ReviewCar
           <GestureDetector gesture={tapGesture}>
             <View collapsable={false} style={styles.faces}>
               <View style={[styles.prompt, isCompact && styles.compactPrompt]}>
-                <CardPrompt studyCard={studyCard} isCompact={isCompact} />
+                <CardPrompt key={turn.turnNumber} studyCard={turn} isCompact={isCompact} />
               </View>
               {children !== null && (
                 <View onLayout={(event) => setAnswerOffset(event.nativeEvent.layout.y)}>

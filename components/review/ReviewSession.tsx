@@ -48,7 +48,6 @@ export function ReviewSession({ createQueue }: ReviewSessionProps): ReactNode {
     if (turn && mode === 'type' && !isUninflected(turn.form)) {
       return (
         <TypingTurn
-          key={turn.turnNumber}
           turn={turn}
           guardTap={guardTap}
           onGrade={(grade, typed) => void submitGrade(grade, typed)}
@@ -58,7 +57,6 @@ export function ReviewSession({ createQueue }: ReviewSessionProps): ReactNode {
     if (turn) {
       return (
         <FlashcardTurn
-          key={turn.turnNumber}
           turn={turn}
           guardTap={guardTap}
           onGrade={(grade) => void submitGrade(grade, null)}

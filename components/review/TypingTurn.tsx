@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { FooterBar } from '@/components/ui/FooterBar';
 import { useContentQuery } from '@/hooks/useDatabaseQuery';
@@ -15,6 +15,12 @@ import { GradeButtons } from './GradeButtons';
 import { ReviewCard } from './ReviewCard';
 import { TypedResult } from './TypedResult';
 import type { TapGuard } from './useDoubleTapGuard';
+import { useTurnState } from './useTurnState';
+
+interface CheckedAnswer {
+  typed: string;
+  result: AnswerResult;
+}
 
 interface TypingTurnProps {
   turn: Turn;
@@ -30,7 +36,7 @@ export function TypingTurn({ turn, guardTap, onGrade }: TypingTurnProps): ReactN
   const { data: lemmaForms = [] } = useContentQuery(['lemmaForms', lemma.id], (reader) =>
     readLemmaForms(reader, lemma.id),
   );
-  const [answer, setAnswer] = useState<{ typed: string; result: AnswerResult } | null>(null);
+  const [answer, setAnswer] = useTurnState<CheckedAnswer | null>(turn, null);
 
   function submitAnswer(typed: string): void {
     const rules = { language: lemma.language, strictness, acceptMonotonicAncient };
@@ -39,14 +45,20 @@ export function TypingTurn({ turn, guardTap, onGrade }: TypingTurnProps): ReactN
 
   return (
     <>
-      <ReviewCard studyCard={turn} isRevealed={answer !== null}>
+      <ReviewCard turn={turn} isRevealed={answer !== null}>
         {answer && (
           <FlipIn>
             <TypedResult studyCard={turn} result={answer.result} />
           </FlipIn>
         )}
       </ReviewCard>
-      {answer ? (
+      <AnswerEditor
+        turn={turn}
+        isOpen={answer === null}
+        guardTap={guardTap}
+        onSubmit={submitAnswer}
+      />
+      {answer && (
         <FooterBar>
           <GradeButtons
             card={card}
@@ -55,8 +67,6 @@ export function TypingTurn({ turn, guardTap, onGrade }: TypingTurnProps): ReactN
           />
           <CountLine counts={counts} cardState={card.state} />
         </FooterBar>
-      ) : (
-        <AnswerEditor studyCard={turn} guardTap={guardTap} onSubmit={submitAnswer} />
       )}
     </>
   );

@@ -47,6 +47,12 @@ describe('the Listen button', () => {
 describe('VoiceOver', () => {
   const getFocusedProps = (services) => services.moveScreenReaderFocus.mock.lastCall[0].props;
 
+  it('starts a card at its word', async () => {
+    const { services } = await startTypingSession([MODERN_FORM_ID]);
+
+    expect(getFocusedProps(services)['aria-label']).toBe('γράφω');
+  });
+
   it('moves to a revealed form, and speaks it in Greek', async () => {
     const { services } = await startTypingSession([MODERN_FORM_ID], { mode: 'flash' });
 

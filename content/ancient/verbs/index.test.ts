@@ -85,6 +85,14 @@ describe('readAncientVerbs', () => {
     expect(generateParadigm(headword).principalParts.join(' ')).toBe(expected);
   });
 
+  it.each([
+    ['τίκτω', 'aor.ind.pass.1.sg'],
+    ['ἀπέρχομαι', 'pres.inf.mp'],
+    ['ἐγχωρέω', 'fut.ind.act.1.sg'],
+  ])('excludes from the common forms of %s the rare %s', (headword, slotCode) => {
+    expect(findForm(headword, slotCode).isCommon).toBe(false);
+  });
+
   it.each(['πατέω', 'καταπατέω', 'ἐκμαίνω'])('cites %s by an active form', (headword) => {
     const citationForm = generateParadigm(headword).forms.find((form) => form.isCitation);
 

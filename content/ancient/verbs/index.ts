@@ -35,8 +35,8 @@ const VERB_ROW = z
     /** The preverbs and the base verb, such as "συν-λέγω2", then the same for each variant. */
     composition: WORD_LIST.pipe(z.array(z.string()).min(1)),
     systems: WORD_LIST.pipe(z.array(SYSTEM_USAGE).min(1)),
-    /** The slots that hardly occur for this verb, which become common forms last. */
-    rareSlots: WORD_LIST.pipe(z.array(z.enum(SLOT_GROUPS))),
+    /** The slot groups and systems that hardly occur for this verb. */
+    rareSlots: WORD_LIST.pipe(z.array(z.enum([...SLOT_GROUPS, ...SYSTEM_CODES]))),
     otherGlosses: z.string(),
   })
   .refine(({ spelling, headword }) => spelling === '' || removeLengthMarks(spelling) === headword, {
@@ -53,8 +53,10 @@ export function readAncientVerbs(): AncientEntry[] {
     const generateParadigm = (rank: number): Paradigm => {
       const verbs = row.composition.map((composition) => resolveVerb(composition, baseVerbs));
       const isImpersonal = usage.split(' ').includes('impersonal');
+      const rareGroups = SLOT_GROUPS.filter((group) => row.rareSlots.includes(group));
+      const rareSystems = SYSTEM_CODES.filter((code) => row.rareSlots.includes(code));
       return generateVerbParadigm(
-        { headword, verbs, systems, rareSlots: row.rareSlots, isImpersonal },
+        { headword, verbs, systems, rareGroups, rareSystems, isImpersonal },
         getSlotShare,
         getCommonCount(isImpersonal ? IMPERSONAL_COMMON_COUNTS : COMMON_COUNTS, rank),
       );

@@ -14,7 +14,8 @@ function createLemma(tokenCounts, isImpersonal = false) {
     headword: 'παιδεύω',
     verbs: [{ preverbs: [], parts: deriveRegularParts('παιδεύω') }],
     systems: Object.entries(tokenCounts).map(([code, tokenCount]) => ({ code, tokenCount })),
-    rareSlots: [],
+    rareGroups: [],
+    rareSystems: [],
     isImpersonal,
   };
 }
@@ -41,6 +42,31 @@ describe('generateVerbParadigm', () => {
       { text: 'παιδεῦσαι' },
       { text: 'ἐπαίδευσα' },
     ]);
+  });
+
+  it.each([
+    [{ rareSystems: ['aor.act'] }, ['παιδεύειν']],
+    [{ rareGroups: ['firstPerson'] }, ['παιδεῦσαι']],
+  ])('excludes a principal part from the common forms with %j', (rareSlots, expected) => {
+    const lemma = { ...createLemma({ 'pres.act': 1, 'aor.act': 50 }), ...rareSlots };
+
+    const { forms } = generateVerbParadigm(lemma, getSlotShare, 1);
+
+    expect(forms.filter((form) => form.isCommon).map((form) => form.text)).toEqual(expected);
+  });
+
+  it('lists the principal part of a rare system', () => {
+    const lemma = { ...createLemma({ 'pres.act': 0, 'aor.act': 0 }), rareSystems: ['aor.act'] };
+
+    expect(generateVerbParadigm(lemma, getSlotShare, 1).principalParts).toContain('ἐπαίδευσα');
+  });
+
+  it('rejects a rare system that is not in use', () => {
+    const lemma = { ...createLemma({ 'pres.act': 0 }), rareSystems: ['aor.act'] };
+
+    expect(() => generateVerbParadigm(lemma, getSlotShare, 1)).toThrow(
+      'system "aor.act" is in rareSlots but not in systems',
+    );
   });
 
   it('cites an impersonal verb by its third person', () => {

@@ -4,7 +4,13 @@ import type { InflectedForm, Paradigm } from '@/content/types';
 import { conjugateSystem, type Verb } from './conjugate';
 import { attachPreverbs } from './preverbs';
 import type { SystemCode } from './systems';
-import { estimateWeights, type SlotGroup, type SlotShareGetter, type SystemForms } from './weights';
+import {
+  estimateWeights,
+  isInSlotGroups,
+  type SlotGroup,
+  type SlotShareGetter,
+  type SystemForms,
+} from './weights';
 
 interface VerbLemma {
   headword: string;
@@ -12,7 +18,10 @@ interface VerbLemma {
   verbs: Verb[];
   /** The systems in use. The first one contains the citation form. */
   systems: { code: SystemCode; tokenCount: number }[];
-  rareSlots: SlotGroup[];
+  /** The slots that rank last in every system. */
+  rareGroups: SlotGroup[];
+  /** The systems that are doubtful in Attic, and so have no common form: ἐτέχθην. */
+  rareSystems: SystemCode[];
   isImpersonal: boolean;
 }
 
@@ -60,7 +69,24 @@ function spellPrincipalPart(partForms: InflectedForm[], verbs: Verb[]): string[]
     .filter((spelling, index) => index === 0 || citedSpellings.includes(spelling));
 }
 
-/** Generates a verb's forms. The `commonCount` most frequent and the principal parts are common. */
+function collectRareForms(
+  systemsByCode: Map<SystemCode, SystemForms>,
+  rareSystems: SystemCode[],
+): Set<InflectedForm> {
+  return new Set(
+    rareSystems.flatMap((code) => {
+      const system = systemsByCode.get(code);
+      if (system === undefined)
+        throw new Error(`system "${code}" is in rareSlots but not in systems`);
+      return system.forms;
+    }),
+  );
+}
+
+/**
+ * Generates a verb's forms. The `commonCount` most frequent and the principal parts are common,
+ * unless `lemma` marks them as rare.
+ */
 export function generateVerbParadigm(
   lemma: VerbLemma,
   getSlotShare: SlotShareGetter,
@@ -70,7 +96,8 @@ export function generateVerbParadigm(
   const systems = [...systemsByCode.values()];
   // `flatMap` copies elements many times slower than `concat`.
   const forms = ([] as InflectedForm[]).concat(...systems.map((system) => system.forms));
-  const weights = estimateWeights(systems, getSlotShare, lemma.rareSlots);
+  const weights = estimateWeights(systems, getSlotShare, lemma.rareGroups);
+  const rareForms = collectRareForms(systemsByCode, lemma.rareSystems);
 
   // A system starts with the indicative by which a dictionary cites it.
   const [citationForm] = forms;
@@ -85,7 +112,9 @@ export function generateVerbParadigm(
       getWeight: (_form, index) => weights[index] ?? 0,
       commonCount,
       citationFeatures: citationForm?.features ?? null,
-      isAlwaysCommon: (form) => primaryParts.includes(form),
+      isAlwaysCommon: (form) =>
+        primaryParts.includes(form) && !isInSlotGroups(form.features, lemma.rareGroups),
+      isNeverCommon: (form) => rareForms.has(form),
     }),
     citationSuffix: null,
     principalParts: [

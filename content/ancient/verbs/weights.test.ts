@@ -27,7 +27,9 @@ describe('estimateWeights', () => {
   });
 
   it.each([
+    ['indicative', { mood: 'indicative' }, 'ind'],
     ['imperative', { mood: 'imperative' }, 'imp'],
+    ['participle', { mood: 'participle' }, 'ptcp'],
     ['firstPerson', { person: 'first' }, '1'],
     ['secondPerson', { person: 'second' }, '2'],
   ])('gives a form in the rare group %s almost no weight', (group, features, slotCode) => {

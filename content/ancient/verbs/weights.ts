@@ -24,14 +24,26 @@ const UNATTESTED_SLOT_SHARE = 1e-6;
 const PRIOR_TOKEN_COUNT = 10;
 
 /** The groups of slots that a lemma may hardly use, such as the imperative of δύναμαι. */
-export const SLOT_GROUPS = ['firstPerson', 'secondPerson', 'imperative'] as const;
+export const SLOT_GROUPS = [
+  'firstPerson',
+  'secondPerson',
+  'indicative',
+  'imperative',
+  'participle',
+] as const;
 export type SlotGroup = (typeof SLOT_GROUPS)[number];
 
 const SLOT_GROUP_PREDICATES: Record<SlotGroup, (features: Features) => boolean> = {
   firstPerson: ({ person }) => person === 'first',
   secondPerson: ({ person }) => person === 'second',
+  indicative: ({ mood }) => mood === 'indicative',
   imperative: ({ mood }) => mood === 'imperative',
+  participle: ({ mood }) => mood === 'participle',
 };
+
+export function isInSlotGroups(features: Features, groups: SlotGroup[]): boolean {
+  return groups.some((group) => SLOT_GROUP_PREDICATES[group](features));
+}
 
 const SLOT_SHARE_ROW = z.object({ slot: z.string(), perMillion: COMMON_COLUMNS.frequency });
 
@@ -55,19 +67,17 @@ export function readSlotShares(): Map<string, number> {
 /**
  * Estimates the token count of each form of `systems`, in their order, by dividing the tokens of its
  * system by their slot shares. The prior gives a rare verb the usual mix of tenses. The slots in
- * `rareSlots` count as unattested.
+ * `rareGroups` count as unattested.
  */
 export function estimateWeights(
   systems: SystemForms[],
   getSlotShare: SlotShareGetter,
-  rareSlots: SlotGroup[],
+  rareGroups: SlotGroup[],
 ): number[] {
   const weights: number[] = [];
   for (const { tokenCount, forms } of systems) {
     const shares = forms.map(({ features }) =>
-      rareSlots.some((group) => SLOT_GROUP_PREDICATES[group](features))
-        ? UNATTESTED_SLOT_SHARE
-        : getSlotShare(features),
+      isInSlotGroups(features, rareGroups) ? UNATTESTED_SLOT_SHARE : getSlotShare(features),
     );
     const systemShare = shares.reduce((sum, share) => sum + share, 0);
     for (const share of shares) {

@@ -49,6 +49,8 @@ describe('readAncientVerbs', () => {
     ['πάρειμι', 'pres.ptcp.act.nom.sg.m', 'παρών'],
     ['πατέω', 'pres.inf.act', 'πατεῖν'],
     ['ἀμπέχω', 'impf.ind.act.3.sg', 'ἠμπεῖχε'],
+    ['ἀμπέχω', 'aor.inf.act', 'ἀμπισχεῖν'],
+    ['βιόω', 'aor.opt.act.1.sg', 'βιῴην'],
     ['ἀποδιαιτάω', 'aor.ind.pass.1.sg', 'ἀπεδιῃτήθην'],
     ['φθίνω', 'aor.ptcp.mid.gen.pl.m', 'φθιμένων'],
     ['δύναμαι', 'pres.opt.mp.3.sg', 'δύναιτο'],
@@ -67,6 +69,8 @@ describe('readAncientVerbs', () => {
     ['συμφέρω', 'pres.ind.act.3.sg', ['ξυμφέρει']],
     ['εὑρίσκω', 'aor.ind.act.1.sg', ['εὗρον']],
     ['προδίδωμι', 'aor.ind.act.1.sg', ['προὔδωκα']],
+    ['πρόκειμαι', 'impf.ind.mp.3.sg', ['προὔκειτο']],
+    ['ἀφίημι', 'impf.ind.act.3.sg', ['ἠφίει']],
   ])('gives %s, in the %s, the alternatives %j', (headword, slotCode, expected) => {
     expect(findForm(headword, slotCode).alternatives).toEqual(expected);
   });
@@ -79,6 +83,7 @@ describe('readAncientVerbs', () => {
     ['λέγω', 'λέγω ἐρῶ λέξω ἔλεξα εἶπον εἴρηκα εἴρημαι λέλεγμαι ἐρρήθην ἐλέχθην'],
     ['παρέχω', 'παρέχω παρέξω παρασχήσω παρέσχον παρέσχηκα παρέσχημαι'],
     ['ὠνέομαι', 'ὠνέομαι ὠνήσομαι ἐπριάμην ἐώνημαι ἐωνήθην'],
+    ['κραίνω', 'κραίνω κρανῶ ἔκρανα κέκρανται ἐκράνθην'],
     ['οἶδα', 'οἶδα εἴσομαι'],
     ['ἔξεστι', 'ἔξεστι ἐξέσται'],
   ])('lists the principal parts of %s', (headword, expected) => {

@@ -134,8 +134,8 @@
       singular: { first: κει-μαι, second: κει-σαι, third: κει-ται }
       plural: { first: κει-μεθα, second: κει-σθε, third: κει-νται }
     past:
-      singular: { first: ἐκεί-μην, second: ἔκει-σο, third: ἔκει-το }
-      plural: { first: ἐκεί-μεθα, second: ἔκει-σθε, third: ἔκει-ντο }
+      singular: { first: ἐκει-μην, second: ἐκει-σο, third: ἐκει-το }
+      plural: { first: ἐκει-μεθα, second: ἐκει-σθε, third: ἐκει-ντο }
     subjunctive:
       singular: { first: κέ-ωμαι, second: κέ-ῃ, third: κέ-ηται }
       plural: { first: κε-ώμεθα, second: κέ-ησθε, third: κέ-ωνται }
@@ -228,6 +228,12 @@
       plural: { second: ἑ-σθε, third: ἑ-σθων }
     infinitive: ἕ-σθαι
     participles: [{ stem: ἑ, type: μενος }]
+
+ἀφίημι: # Only the variants with an augmented preverb
+  pres.act:
+    past:
+      singular: { first: ἠφῑ́-ειν, third: ἠφῑ́-ει }
+      plural: { third: ἠφῑ́-εσαν }
 
 ἵστημι: # Smyth 417
   perf.act:
@@ -504,7 +510,35 @@
   pres.act:
     participles: [{ stem: κι, type: ών }]
 
-ὀνίνημι:
+βιόω: # βιοίην is the present optative
+  aor.act:
+    optative:
+      singular:
+        {
+          first: 'βι-ῴην / βιώσ-αιμι',
+          second: 'βι-ῴης / βιώσ-ειας / βιώσ-αις',
+          third: 'βι-ῴη / βι-οίη / βιώσ-ειε(ν) / βιώσ-αι',
+        }
+      plural:
+        {
+          first: 'βι-ῷμεν / βιώσ-αιμεν',
+          second: 'βι-ῷτε / βιώσ-αιτε',
+          third: 'βι-ῷεν / βιώσ-ειαν / βιώσ-αιεν',
+        }
+
+κραίνω: # The perfect has only κέκρανται
+  perf.mp:
+    indicative:
+      singular: { first: '', second: '' }
+      plural: { first: '', second: '', third: '' }
+    past: *unused
+    imperative: *unused
+    infinitive: ''
+    participles: []
+
+ὀνίνημι: # ὠφέλουν supplies the imperfect active
+  pres.act:
+    past: *unused
   aor.mid:
     past:
       singular: { first: ὠνή-μην, second: ὤνη-σο, third: ὤνη-το }

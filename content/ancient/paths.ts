@@ -1,5 +1,5 @@
 import { join } from 'node:path';
 
 export function getLexiconPath(fileName: string): string {
-  return join(__dirname, '../lexicon/ancient', fileName);
+  return join('content/lexicon/ancient', fileName);
 }

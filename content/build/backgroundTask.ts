@@ -10,7 +10,7 @@ import { hashInputs, writeFileAtomically } from './files';
 import { CACHE_DIRECTORY } from './paths';
 
 interface BackgroundTask<Input> {
-  /** The file in `tasks/` that calls `serveBackgroundTask`. */
+  /** The bundled file in `tasks/` that calls `serveBackgroundTask`. */
   fileName: string;
   cacheName: string;
   /** Passed as JSON, so functions are dropped. */
@@ -24,6 +24,9 @@ interface CacheEntry<Result> {
   result: Result;
 }
 
+/** `npm run content:build` bundles the build first, because it runs a fifth faster than under tsx. */
+const TASK_BUNDLE_DIRECTORY = '.cache/builder/build/tasks';
+
 /** The main process has the most work, so a child must not take a core from it. */
 const CHILD_NICENESS_INCREMENT = 5;
 const MAX_NICENESS = 19;
@@ -35,7 +38,7 @@ async function runInChildProcess<Result>(fileName: string, input: unknown): Prom
   const resultPath = join(exchangeDirectory, 'result.bin');
   writeFileSync(inputPath, JSON.stringify(input));
 
-  const child = fork(join(__dirname, 'tasks', fileName), [inputPath, resultPath]);
+  const child = fork(join(TASK_BUNDLE_DIRECTORY, fileName), [inputPath, resultPath]);
   process.once('exit', () => {
     child.kill();
     rmSync(exchangeDirectory, { recursive: true });

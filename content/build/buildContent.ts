@@ -28,10 +28,10 @@ const MAX_AUDIO_RANKS: Record<BuildMode, number> = {
 function runDefinitionsTask(lemmas: RankedLemma[], mode: BuildMode): Promise<LoadedDefinitions> {
   const entries = lemmas.map(({ entry }) => entry);
   return runBackgroundTask<DefinitionsTaskInput, LoadedDefinitions>({
-    fileName: 'definitions.ts',
+    fileName: 'definitions.js',
     cacheName: `definitions-${mode}`,
     input: { entries, isRelease: mode === 'release', hasMirror: hasMirror() },
-    codeDirectories: ['content/dictionaries', 'content/sources', 'lib/greek'],
+    codeDirectories: ['content/dictionaries', 'content/glosses', 'content/sources', 'lib/greek'],
   });
 }
 
@@ -45,7 +45,7 @@ function runAudioTask(
     .slice(0, MAX_AUDIO_RANKS[mode])
     .map(({ entry: { id, phoneticSpelling } }) => ({ id, phoneticSpelling }));
   return runBackgroundTask<AudioTaskInput, AudioClip[]>({
-    fileName: 'audio.ts',
+    fileName: 'audio.js',
     cacheName: `audio-${language}-${mode}`,
     input: { language, words },
     codeDirectories: ['content/audio', 'content/ipa'],

@@ -2,15 +2,13 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { REPOSITORY_ROOT } from './paths';
-
 const INPUT_FILE_PATTERN = /(?<!\.test)\.(ts|tsv|yaml|json)$/;
 
 /** The release guard reads the build's output, so recording a release must not make it stale. */
 const RELEASE_GUARD_DIRECTORY = 'content/build/release';
 
 function listInputFiles(directory: string): string[] {
-  return readdirSync(join(REPOSITORY_ROOT, directory), { recursive: true, encoding: 'utf8' })
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter((fileName) => INPUT_FILE_PATTERN.test(fileName))
     .map((fileName) => join(directory, fileName))
     .filter((filePath) => !filePath.startsWith(RELEASE_GUARD_DIRECTORY))
@@ -21,7 +19,7 @@ function listInputFiles(directory: string): string[] {
 export function hashInputs(directories: string[], parameters: unknown): string {
   const hash = createHash('sha256').update(JSON.stringify(parameters));
   for (const filePath of ['package-lock.json', ...directories.flatMap(listInputFiles)]) {
-    hash.update(filePath).update(readFileSync(join(REPOSITORY_ROOT, filePath)));
+    hash.update(filePath).update(readFileSync(filePath));
   }
   return hash.digest('hex');
 }

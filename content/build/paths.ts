@@ -1,8 +1,6 @@
-import { join, resolve } from 'node:path';
+// All paths of the content code are relative to the repository root, where npm runs each script.
+export const CACHE_DIRECTORY = '.cache/content';
 
-export const REPOSITORY_ROOT = resolve(__dirname, '../..');
-export const CACHE_DIRECTORY = join(REPOSITORY_ROOT, '.cache/content');
-
-export const DATABASE_PATH = join(REPOSITORY_ROOT, 'assets/content/content.db');
-export const AUDIO_PACK_PATH = join(REPOSITORY_ROOT, 'assets/content/audio.pack');
-export const MANIFEST_PATH = join(REPOSITORY_ROOT, 'assets/content/manifest.json');
+export const DATABASE_PATH = 'assets/content/content.db';
+export const AUDIO_PACK_PATH = 'assets/content/audio.pack';
+export const MANIFEST_PATH = 'assets/content/manifest.json';

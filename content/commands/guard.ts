@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { findCurrentBuildStamp, hashBuildInputs } from '../build/buildStamp';
@@ -10,8 +9,8 @@ import { findReleaseViolations, RETIREMENTS_SCHEMA } from '../build/release/rele
 import { readYaml } from '../lexicon/readTable';
 import { runCommand } from './runCommand';
 
-const RELEASE_RECORD_PATH = join(__dirname, '../build/release/released.json');
-const RETIREMENTS_PATH = join(__dirname, '../build/release/retirements.yaml');
+const RELEASE_RECORD_PATH = 'content/build/release/released.json';
+const RETIREMENTS_PATH = 'content/build/release/retirements.yaml';
 
 // Compares the built content with the last release. With --record, it then becomes that release.
 runCommand(async () => {

@@ -1,11 +1,9 @@
-import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { LANGUAGES } from '@/lib/grammar/categories';
 
 import { verifyAncient } from '../ancient/verify';
 import { writeFileAtomically } from '../build/files';
-import { REPOSITORY_ROOT } from '../build/paths';
 import { verifyDictionaries } from '../dictionaries/verify';
 import { verifyIpa } from '../ipa/verifyIpa';
 import { readLexicon } from '../lexicon/readLexicon';
@@ -42,7 +40,7 @@ runCommand(async () => {
   for (const [name, verifyPart] of parts) {
     const results = await verifyPart();
     const mismatchPath = `output/verify/${name}.txt`;
-    writeFileAtomically(join(REPOSITORY_ROOT, mismatchPath), formatMismatches(results));
+    writeFileAtomically(mismatchPath, formatMismatches(results));
     console.log(`${results.map(formatResult).join('\n')}\nMismatches: ${mismatchPath}\n`);
     failureCount += results.filter((result) => !isPassing(result)).length;
   }

@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import { z } from 'zod';
 
 import { COMMON_COLUMNS, readTable } from '../lexicon/readTable';
@@ -22,7 +20,7 @@ const OVERRIDE_SCHEMA = z.object({
 
 /** Returns the rows of `overrides.tsv` by lemma id. */
 export function readOverrides(): Map<string, Override> {
-  const rows = readTable(join(__dirname, 'overrides.tsv'), OVERRIDE_SCHEMA);
+  const rows = readTable('content/dictionaries/overrides.tsv', OVERRIDE_SCHEMA);
   return new Map(
     rows.map(({ id, entry, homograph, sections, location }) => {
       const reference = {

@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import { z } from 'zod';
 
 import { readYaml } from '../lexicon/readTable';
@@ -13,7 +11,7 @@ const wordSet = z.array(word).transform((words) => new Set(words));
 
 /** The facts of English that the inflection libraries lack or get wrong. */
 export const ENGLISH_EXCEPTIONS = readYaml(
-  join(__dirname, 'englishExceptions.yaml'),
+  'content/glosses/englishExceptions.yaml',
   z.strictObject({
     verbs: createMapSchema(z.tuple([word, word, word, word])),
     doublingVerbs: wordSet,

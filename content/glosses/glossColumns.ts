@@ -10,7 +10,7 @@ const USAGE_FLAGS = [
 ] as const;
 export type UsageFlag = (typeof USAGE_FLAGS)[number];
 
-export const SENSE_SEPARATOR = ', ';
+const SENSE_SEPARATOR = ', ';
 
 export function splitSenses(gloss: string): string[] {
   return gloss.split(SENSE_SEPARATOR);

@@ -2,9 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { REPOSITORY_ROOT } from '../build/paths';
-
-const DEFAULT_MIRROR_DIRECTORY = join(REPOSITORY_ROOT, '../shared/sources');
+const DEFAULT_MIRROR_DIRECTORY = '../shared/sources';
 
 /** Returns the directory of the local copy of the public sources, which may not exist. */
 export function getMirrorDirectory(): string {

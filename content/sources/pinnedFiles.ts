@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { z } from 'zod';
 
 import { writeFileAtomically } from '../build/files';
-import { REPOSITORY_ROOT } from '../build/paths';
 import { readTable } from '../lexicon/readTable';
 import { getMirrorDirectory, hasMirrorFile, readMirrorFile } from './mirror';
 
@@ -28,7 +27,7 @@ interface DownloadOptions {
 
 const DEFAULT_DOWNLOAD_OPTIONS: DownloadOptions = {
   fetch,
-  cacheDirectory: join(REPOSITORY_ROOT, '.cache/sources'),
+  cacheDirectory: '.cache/sources',
   responseTimeoutMs: 5_000,
 };
 
@@ -36,7 +35,7 @@ const DEFAULT_DOWNLOAD_OPTIONS: DownloadOptions = {
 export class SourceUnavailableError extends Error {}
 
 export function listPinnedFiles(repository: string): PinnedFile[] {
-  const files = readTable(join(__dirname, 'pinnedFiles.tsv'), PINNED_FILE_SCHEMA);
+  const files = readTable('content/sources/pinnedFiles.tsv', PINNED_FILE_SCHEMA);
   return files.filter((file) => file.repository === repository);
 }
 

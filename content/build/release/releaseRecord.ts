@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import type { Database } from 'sql.js';
 import { z } from 'zod';
@@ -17,7 +16,7 @@ export const RELEASE_RECORD_SCHEMA = z.strictObject({
 export type ReleaseRecord = z.infer<typeof RELEASE_RECORD_SCHEMA>;
 
 /** The checksums of the dictionary files stand in for the definitions. */
-const PINNED_FILES_PATH = join(__dirname, '../../sources/pinnedFiles.tsv');
+const PINNED_FILES_PATH = 'content/sources/pinnedFiles.tsv';
 
 /** Definitions and audio keys are left out, because they depend on the sources and the build mode. */
 const HASHED_QUERIES = [

@@ -1,5 +1,5 @@
-import { resolve } from 'node:path';
+import { join } from 'node:path';
 
 export function getLexiconPath(fileName: string): string {
-  return resolve(__dirname, '../../lexicon/modern', fileName);
+  return join('content/lexicon/modern', fileName);
 }

@@ -42,6 +42,14 @@ test('a hardware keyboard types an answer and checks it with Return', async ({ p
   await expect(page.getByText('Correct', { exact: true })).toBeVisible();
 });
 
+test('the Lexicon renders no further rows while an entry covers it', async ({ page }) => {
+  await page.goto('/lexicon');
+
+  await runSteps(page, [pressButton('είμαι'), pressButton('Grid'), pressButton('Back')]);
+
+  expect(await page.getByText(/^#[\d,]+$/).count()).toBeLessThan(100);
+});
+
 test('a wide window shows the app in a phone frame', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
 

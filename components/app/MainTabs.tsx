@@ -6,9 +6,11 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLemmaPage } from '@/components/lexicon/useLemmaPage';
 import { Icon } from '@/components/ui/Icon';
 import { TEXT_STYLES } from '@/constants/typography';
 import { useColors } from '@/contexts/ThemeContext';
+import { useSetting } from '@/hooks/useSettings';
 
 import { wrapInErrorBoundary } from './CrashScreen';
 
@@ -25,6 +27,9 @@ const TABS = [
 export function MainTabs(): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  // With its first page in the cache, the Lexicon has rows in its first frame.
+  useLemmaPage(useSetting('activeLang'), 0);
+
   return (
     <Tabs
       screenLayout={wrapInErrorBoundary}

@@ -1,6 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,7 @@ import {
 } from '@/lib/typing/keyboard';
 
 import { Key } from './Key';
+import { LetterKeys } from './LetterKeys';
 import { MarkKeys } from './MarkKeys';
 
 interface GreekKeyboardProps {
@@ -43,23 +44,10 @@ export function GreekKeyboard({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
 
-  function sendKeystroke(keystroke: Keystroke): void {
-    onEdit((currentField) => applyKeystroke(currentField, keystroke));
-  }
-
-  function renderLetterKey(letter: string): ReactNode {
-    return (
-      <Key
-        key={letter}
-        label={letter}
-        onPress={() => sendKeystroke({ kind: 'character', character: letter })}
-      >
-        <GreekText maxFontSizeMultiplier={1.2} style={styles.letter}>
-          {letter}
-        </GreekText>
-      </Key>
-    );
-  }
+  const sendKeystroke = useCallback(
+    (keystroke: Keystroke) => onEdit((currentField) => applyKeystroke(currentField, keystroke)),
+    [onEdit],
+  );
 
   const markKeys = (
     <MarkKeys
@@ -97,10 +85,14 @@ export function GreekKeyboard({
       ) : (
         <>
           <View style={styles.row}>{markKeys}</View>
-          <View style={styles.row}>{LETTER_ROWS.top.map(renderLetterKey)}</View>
-          <View style={styles.row}>{LETTER_ROWS.middle.map(renderLetterKey)}</View>
           <View style={styles.row}>
-            {LETTER_ROWS.bottom.map(renderLetterKey)}
+            <LetterKeys letters={LETTER_ROWS.top} onKeystroke={sendKeystroke} />
+          </View>
+          <View style={styles.row}>
+            <LetterKeys letters={LETTER_ROWS.middle} onKeystroke={sendKeystroke} />
+          </View>
+          <View style={styles.row}>
+            <LetterKeys letters={LETTER_ROWS.bottom} onKeystroke={sendKeystroke} />
             <Key
               label="Delete"
               flex={2}
@@ -132,6 +124,4 @@ export function GreekKeyboard({
 const useStyles = createStylesHook((colors) => ({
   keyboard: { paddingTop: SPACE.xs, paddingHorizontal: SPACE.xs / 2, backgroundColor: colors.fill },
   row: { ...CONTENT_COLUMN, flexDirection: 'row' },
-  // Lower-case letters sit low in their line, and the margin centers them optically.
-  letter: { fontSize: 23, lineHeight: 33, marginBottom: SPACE.xs },
 }));

@@ -5,6 +5,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { CONTENT_COLUMN, CORNER, GUTTER, SPACE } from '@/constants/layout';
 import { createStylesHook } from '@/hooks/createStylesHook';
 
+const PHONE_SCREEN_ROW_COUNT = 8;
 /** In viewport heights: the visible rows, and two screens above and below them. */
 const RENDER_WINDOW_SIZE = 5;
 
@@ -28,6 +29,7 @@ export function LemmaList<Item>({ items, renderRow, footnote }: LemmaListProps<I
     <FlatList
       ref={listRef}
       data={items}
+      initialNumToRender={PHONE_SCREEN_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       renderItem={({ item, index }) => (
         <View

@@ -1,21 +1,16 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { memo, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
-import { useRuntime } from '@/contexts/RuntimeContext';
-import { useContentQuery } from '@/hooks/useDatabaseQuery';
-import type { Language } from '@/lib/grammar/categories';
-import { countLemmas, LEMMA_PAGE_SIZE, readLemmaPage } from '@/lib/lexicon/lemmaPages';
-import type { Lemma } from '@/lib/lexicon/lemmas';
+import { MAX_FREQUENCY_RANK, type Language } from '@/lib/grammar/categories';
+import { LEMMA_PAGE_SIZE } from '@/lib/lexicon/lemmaPages';
 
 import { LemmaList } from './LemmaList';
 import { LemmaRow } from './LemmaRow';
+import { useLemmaPage } from './useLemmaPage';
 
-/** A page leaves the cache this long after its last row unmounts, so scrolling never loads the table. */
-const PAGE_CACHE_DURATION_MS = 1000;
-const TYPICAL_ROW_HEIGHT = 66;
+const TYPICAL_ROW_HEIGHT = 74;
 
 interface RankedLemmasProps {
   language: Language;
@@ -24,21 +19,14 @@ interface RankedLemmasProps {
 
 /** The lemmas of `language` in rank order. The list holds only indices; each row reads its page. */
 export function RankedLemmas({ language, firstIndex }: RankedLemmasProps): ReactNode {
-  // Queries run in order, so the first page has arrived by the time that the count shows the list.
-  useLemmaPage(language, firstIndex);
-  const countQuery = useContentQuery(['lemmaCount', language], (reader) =>
-    countLemmas(reader, language),
-  );
+  const firstPageQuery = useLemmaPage(language, firstIndex);
   const indices = useMemo(
     () =>
-      Array.from(
-        { length: (countQuery.data ?? 0) - firstIndex },
-        (_, offset) => firstIndex + offset,
-      ),
-    [countQuery.data, firstIndex],
+      Array.from({ length: MAX_FREQUENCY_RANK - firstIndex }, (_, offset) => firstIndex + offset),
+    [firstIndex],
   );
   return (
-    <QueryView query={countQuery}>
+    <QueryView query={firstPageQuery}>
       {() => (
         <LemmaList
           items={indices}
@@ -70,14 +58,3 @@ const RankedLemmaRow = memo(function RankedLemmaRow({
     />
   );
 });
-
-/** Reads the page that contains `index`. Unlike `useContentQuery`, it never returns a previous page. */
-function useLemmaPage(language: Language, index: number): UseQueryResult<Lemma[]> {
-  const pageIndex = Math.floor(index / LEMMA_PAGE_SIZE);
-  const { database } = useRuntime();
-  return useQuery({
-    queryKey: ['lemmaPage', language, pageIndex],
-    queryFn: () => readLemmaPage(database, language, pageIndex),
-    gcTime: PAGE_CACHE_DURATION_MS,
-  });
-}

@@ -1,34 +1,28 @@
-import { useEffect, type ReactNode } from 'react';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { FLIP_DURATION_MS } from '@/constants/motion';
 
 /** Flips `children` into view on mount. With Reduce Motion they fade in instead. */
 export function FlipIn({ children }: { children: ReactNode }): ReactNode {
-  const startAngle = useReducedMotion() ? 0 : 90;
-  const progress = useSharedValue(0);
-
-  useEffect(() => {
-    progress.set(
-      withTiming(1, {
-        duration: FLIP_DURATION_MS,
-        easing: Easing.out(Easing.cubic),
-        reduceMotion: ReduceMotion.Never,
-      }),
-    );
-  }, [progress]);
-
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ perspective: 800 }, { rotateX: `${startAngle * (1 - progress.get())}deg` }],
-  }));
-
-  return <Animated.View style={animatedStyle}>{children}</Animated.View>;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View style={isMotionReduced ? styles.fade : styles.flip}>{children}</Animated.View>
+  );
 }
+
+const TIMING = {
+  animationDuration: FLIP_DURATION_MS,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+const styles = css.create({
+  fade: { ...TIMING, animationName: { from: { opacity: 0 }, to: { opacity: 1 } } },
+  flip: {
+    ...TIMING,
+    animationName: {
+      from: { opacity: 0, transform: [{ perspective: 800 }, { rotateX: '90deg' }] },
+      to: { opacity: 1, transform: [{ perspective: 800 }, { rotateX: '0deg' }] },
+    },
+  },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { FooterBar } from '@/components/ui/FooterBar';
 import { useContentQuery } from '@/hooks/useDatabaseQuery';
@@ -33,8 +33,10 @@ export function TypingTurn({ turn, guardTap, onGrade }: TypingTurnProps): ReactN
   const { lemma, form, card, counts } = turn;
   const strictness = useSetting('strictness');
   const acceptMonotonicAncient = useSetting('acceptMonotonicAncient');
-  const { data: lemmaForms = [] } = useContentQuery(['lemmaForms', lemma.id], (reader) =>
-    readLemmaForms(reader, lemma.id),
+  // The other forms only explain a wrong answer, so they are read after the card is shown.
+  const lemmaId = useDeferredValue(lemma.id);
+  const { data: lemmaForms = [] } = useContentQuery(['lemmaForms', lemmaId], (reader) =>
+    readLemmaForms(reader, lemmaId),
   );
   const [answer, setAnswer] = useTurnState<CheckedAnswer | null>(turn, null);
 

@@ -38,14 +38,17 @@ export function checkAnswer(
   if (matchesForm(typedText, form, rules)) return { outcome: 'correct', typedText };
 
   const alignment = alignWithForm(typedText, form, rules);
+  // The two texts differ only if the form has a particle.
+  const otherFormDescriptions = [...new Set([typedText, normalizedText])].map((text) =>
+    describeOtherForm(text, form.features, lemmaForms, rules),
+  );
   return {
     outcome: 'wrong',
     typedText,
     expectedText: alignment.spelling.text,
     diff: createAnswerDiff(alignment),
     explanation:
-      describeOtherForm(typedText, form.features, lemmaForms, rules) ??
-      describeOtherForm(normalizedText, form.features, lemmaForms, rules) ??
+      otherFormDescriptions.find((description) => description !== null) ??
       describeMismatch(alignment, form, rules.strictness),
   };
 }

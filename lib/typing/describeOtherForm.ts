@@ -41,9 +41,12 @@ export function describeOtherForm(
   rules: AnswerRules,
 ): string | null {
   const key = createSearchKey(normalizedText);
+  // The lexicon has one character per letter, so the length rules out most forms.
+  const hasSameKey = (text: string): boolean =>
+    text.length === key.length && createSearchKey(text) === key;
   const [closestFeatures] = lemmaForms
     // A verb has hundreds of forms, and comparing search keys is much cheaper than `matchesForm`.
-    .filter((form) => [form.text, ...form.alternatives].map(createSearchKey).includes(key))
+    .filter((form) => [form.text, ...form.alternatives].some(hasSameKey))
     .filter((form) => matchesForm(normalizedText, form, rules))
     .map((form) => form.features)
     .sort(

@@ -58,8 +58,3 @@ export function convertCellsToForms(cells: Cell[]): InflectedForm[] {
     return { features, text: primary.text, alternatives, endingIndex: primary.endingIndex };
   });
 }
-
-/** Returns the word of `text` that is neither a particle nor an auxiliary: γράψει in θα έχω γράψει. */
-export function getMainWord(text: string): string {
-  return text.slice(text.lastIndexOf(' ') + 1);
-}

@@ -1,9 +1,10 @@
 import type { PartOfSpeech } from '@/lib/grammar/categories';
+import { getMainWord } from '@/lib/lexicon/searchMainWord';
 
 import { getCommonCount, type CommonCounts } from '../studyOrder/commonCount';
 import { orderStudyForms } from '../studyOrder/orderStudyForms';
 import type { InflectedForm, StudyForm } from '../types';
-import { getMainWord, matchesAnySelector, matchesSelector } from './cells';
+import { matchesAnySelector, matchesSelector } from './cells';
 import { findPrincipalParts } from './citation';
 import type { Lemma } from './lexicon/readLemmas';
 import { getSlotShare, getVoiceShare } from './slotShares';
@@ -70,7 +71,7 @@ function poolShares(
 
   const firstEntries = new Map<string, { share: number }>();
   for (const entry of entries) {
-    const mainWord = getMainWord(entry.form.text);
+    const mainWord = getMainWord(entry.form.text, 'modern');
     const firstEntry = firstEntries.get(mainWord);
     if (firstEntry) {
       firstEntry.share += entry.share * (1 - repeatedFraction);
@@ -89,7 +90,7 @@ function countCommonForms(
 ): number {
   const words = candidateForms
     .filter(({ features }) => features.case !== 'vocative')
-    .map(({ text }) => getMainWord(text))
+    .map(({ text }) => getMainWord(text, 'modern'))
     .filter((word) => word !== lemma.headword);
   const wordCount = new Set(words).size;
   return Math.min(getCommonCount(COMMON_COUNTS[lemma.partOfSpeech], rank), wordCount);

@@ -1,7 +1,7 @@
 import { getSlotCode } from '@/lib/grammar/slotCodes';
+import { getMainWord } from '@/lib/lexicon/searchMainWord';
 
 import { readModernLexicon } from '.';
-import { getMainWord } from './cells';
 import { findAccentViolation } from './verify/accentRules';
 
 const entries = readModernLexicon();
@@ -43,7 +43,9 @@ describe('the lexicon', () => {
     const words = entries
       .slice(0, 300)
       .flatMap((entry) => entry.generateParadigm().forms)
-      .flatMap(({ text, alternatives }) => [text, ...alternatives].map(getMainWord));
+      .flatMap(({ text, alternatives }) =>
+        [text, ...alternatives].map((spelling) => getMainWord(spelling, 'modern')),
+      );
 
     expect(words.filter(findAccentViolation)).toEqual([]);
   });
@@ -238,7 +240,9 @@ describe('common forms', () => {
   });
 
   it('excludes the forms whose main word is the headword', () => {
-    expect(getCommonTexts('κάνω').map(getMainWord)).not.toContain('κάνω');
+    expect(getCommonTexts('κάνω').map((spelling) => getMainWord(spelling, 'modern'))).not.toContain(
+      'κάνω',
+    );
   });
 
   it('includes the passive of a verb that uses it often', () => {

@@ -1,6 +1,7 @@
 import { getSlotCode } from '@/lib/grammar/slotCodes';
+import { getMainWord } from '@/lib/lexicon/searchMainWord';
 
-import { getMainWord, type Cell } from '../cells';
+import { type Cell } from '../cells';
 import type { ReferenceTable } from './reference';
 
 export interface CellComparison {
@@ -29,7 +30,7 @@ export function compareCells(
   const wordsBySlotCode = new Map(
     cells.map(({ features, spellings }) => [
       getSlotCode(features),
-      spellings.map(({ text }) => getMainWord(text)),
+      spellings.map(({ text }) => getMainWord(text, 'modern')),
     ]),
   );
   const indeclinableWords = wordsBySlotCode.get(getSlotCode({}));

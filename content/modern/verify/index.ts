@@ -1,9 +1,9 @@
 import type { PartOfSpeech } from '@/lib/grammar/categories';
+import { getMainWord } from '@/lib/lexicon/searchMainWord';
 
 import { readMirrorFile } from '../../sources/mirror';
 import type { LexiconEntry, VerificationResult } from '../../types';
 import { createVerificationResult } from '../../verificationResult';
-import { getMainWord } from '../cells';
 import { readLemmas, type Lemma } from '../lexicon/readLemmas';
 import { findAccentViolation } from './accentRules';
 import { compareCells, type CellComparison } from './compareCells';
@@ -117,7 +117,7 @@ export async function verifyModern(entries: LexiconEntry[]): Promise<Verificatio
   const allTexts = forms.flatMap(({ text, alternatives }) => [text, ...alternatives]);
   return [
     ...verifyAgainstSources(lemmas),
-    await verifySpelling(commonTexts.map(getMainWord)),
-    verifyAccents(allTexts.map(getMainWord)),
+    await verifySpelling(commonTexts.map((spelling) => getMainWord(spelling, 'modern'))),
+    verifyAccents(allTexts.map((spelling) => getMainWord(spelling, 'modern'))),
   ];
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { GreekKeyboard } from '@/components/keyboard/GreekKeyboard';
@@ -32,6 +32,8 @@ export function AnswerEditor({ turn, isOpen, guardTap, onSubmit }: AnswerEditorP
   // After the first rejection, the message follows the text until the learner has corrected it.
   const [wasRejected, setWasRejected] = useTurnState(turn, false);
   const inputError = findInputError(field.text);
+  // The mark keys are cleared in the background after the editor closes, not with the next card.
+  const wasOpen = useDeferredValue(isOpen);
 
   useEffect(() => {
     if (isScreenFocused) inputRef.current?.focus();
@@ -68,7 +70,7 @@ export function AnswerEditor({ turn, isOpen, guardTap, onSubmit }: AnswerEditorP
         {' '}
         <GreekKeyboard
           language={turn.lemma.language}
-          field={field}
+          field={wasOpen ? field : EMPTY_FIELD}
           isCollapsed={usesSystemKeyboard}
           onEdit={editField}
           onSwitchKeyboard={() => guardTap(switchKeyboard)}

@@ -63,6 +63,8 @@ export function attachContent(database: Database, path: string): Promise<void> {
     await connection.runStatement('ATTACH ? AS content', [path]);
     // Throws unless the file is a content database.
     await connection.queryRows('SELECT content_version FROM content.content_meta');
+    // No other connection opens the content, so SQLite need not lock and check it for each query.
+    await connection.runScript('PRAGMA content.locking_mode = EXCLUSIVE');
     // In KiB. The default of 2 MB is less than Study reads from a history of several years.
     await connection.runScript(
       'PRAGMA main.cache_size = -16000; PRAGMA content.cache_size = -8000',

@@ -11,8 +11,8 @@ describe('readLemmaPage', () => {
 
     expect([firstPage[0], firstPage.at(-1), secondPage[0]]).toMatchObject([
       { language: 'ancient', frequencyRank: 1 },
-      { language: 'ancient', frequencyRank: 100 },
-      { language: 'ancient', frequencyRank: 101 },
+      { language: 'ancient', frequencyRank: 25 },
+      { language: 'ancient', frequencyRank: 26 },
     ]);
   });
 });

@@ -3,7 +3,7 @@ import type { SqlReader } from '@/services/database';
 
 import { LEMMA_COLUMNS, type Lemma } from './lemmas';
 
-export const LEMMA_PAGE_SIZE = 100;
+export const LEMMA_PAGE_SIZE = 25;
 
 /** Returns one page of a language's lemmas in rank order. `pageIndex` starts at 0. */
 export function readLemmaPage(

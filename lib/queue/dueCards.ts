@@ -2,11 +2,11 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
-import { DECKS, MAX_FREQUENCY_RANK, type Deck } from '@/lib/grammar/categories';
+import { DECKS, type Deck } from '@/lib/grammar/categories';
 import { getStudyDayStart } from '@/lib/scheduling/studyDay';
 import type { SqlReader, SqlValue } from '@/services/database';
 
-import { HAS_LISTED_SLOT, serializeSlotKeys, type StudyScope } from './studyScope';
+import type { StudyScope } from './studyScope';
 
 const LEARN_AHEAD_MINUTES = 20;
 
@@ -16,9 +16,16 @@ const LEARN_AHEAD_MINUTES = 20;
  */
 const TIME_ZONE_TOLERANCE_HOURS = 12;
 
+/** A deck that is off has a maximum rank of 0, and one without chips has no slot keys. */
+function getDeckCondition(deck: Deck): string {
+  return `WHEN '${deck}' THEN
+    frequency_rank <= $${deck}MaxRank
+    AND iif($${deck}SlotKeys IS NOT NULL, slot_key IN (SELECT value FROM json_each($${deck}SlotKeys)), TRUE)`;
+}
+
 const IS_ELIGIBLE = `
   language = $language AND state != 'new' AND lemma_key IS NOT NULL
-  AND ($isUnfiltered OR (${HAS_LISTED_SLOT} AND frequency_rank <= $maxRanksByDeck ->> deck))
+  AND CASE deck ${DECKS.map(getDeckCondition).join(' ')} END
   AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS})`;
 
 /** A review card of today or earlier, or a learning card within the learn-ahead limit. */
@@ -97,16 +104,13 @@ export function countCardsByDue(
 }
 
 function createScopeParameters({ language, filters }: StudyScope): Record<string, SqlValue> {
-  const maxRanksByDeck = Object.fromEntries(filters.map(({ deck, maxRank }) => [deck, maxRank]));
-  const wholeDecks = filters.filter(
-    (filter) => !filter.hasChips && filter.maxRank === MAX_FREQUENCY_RANK,
-  );
-  return {
-    $language: language,
-    $isUnfiltered: Number(wholeDecks.length === DECKS.length),
-    $slotKeys: serializeSlotKeys(filters),
-    $maxRanksByDeck: JSON.stringify(maxRanksByDeck),
-  };
+  const parameters: Record<string, SqlValue> = { $language: language };
+  for (const deck of DECKS) {
+    const filter = filters.find((candidate) => candidate.deck === deck);
+    parameters[`$${deck}MaxRank`] = filter?.maxRank ?? 0;
+    parameters[`$${deck}SlotKeys`] = filter?.hasChips ? JSON.stringify(filter.slotKeys) : null;
+  }
+  return parameters;
 }
 
 function createQueueParameters(scope: StudyScope, now: Date): Record<string, SqlValue> {

@@ -1,4 +1,4 @@
-const DAILY_LIMIT_PER_LEMMA = 6;
+export const DAILY_LIMIT_PER_LEMMA = 6;
 
 interface LemmaSupply {
   lemmaKey: number;

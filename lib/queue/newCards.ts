@@ -23,9 +23,8 @@ export async function readNewCards(
   const allowance = newPerDay - startedLemmaKeys.length;
   if (allowance <= 0) return [];
 
-  // Each lemma supplies at least one card, unless it has reached its limit today.
-  const lemmaLimit = allowance + new Set(startedLemmaKeys).size;
-  const lemmas = await readUnstartedLemmas(reader, scope, lemmaLimit);
+  // Each card started today may have used up one card of a lemma's daily limit.
+  const lemmas = await readUnstartedLemmas(reader, scope, allowance + startedLemmaKeys.length);
   const supplies = lemmas.map((lemma) => ({
     ...lemma,
     startedTodayCount: startedLemmaKeys.filter((key) => key === lemma.lemmaKey).length,

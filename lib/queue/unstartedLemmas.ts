@@ -1,14 +1,19 @@
 import { SUSPENDED_LEMMA_KEYS } from '@/lib/cards/suspensions';
 import { queryJsonArray } from '@/lib/database/queryAggregate';
 import { createMatchingLemmasQuery, type ResolvedFilter } from '@/lib/decks/resolvedFilter';
+import { MAX_FREQUENCY_RANK } from '@/lib/grammar/categories';
 import type { SqlReader } from '@/services/database';
 
+import { DAILY_LIMIT_PER_LEMMA } from './newCardQuotas';
 import { HAS_LISTED_SLOT, type StudyScope } from './studyScope';
 
 interface UnstartedLemma {
   lemmaKey: number;
+  rank: number;
   availableCount: number;
 }
+
+type DeckLemmaRow = [lemmaKey: number, rank: number, availableCount: number];
 
 /** The columns of `lemma_totals` for each form scope. */
 const TOTAL_COLUMNS = {
@@ -22,23 +27,44 @@ const STARTED_COUNT_OF_SLOTS = `(
     AND state != 'new' AND (is_common OR $formScope = 'all')
 )`;
 
-/** Returns the `limit` most frequent lemmas that have an eligible form which is not started. */
+/**
+ * Returns the most frequent lemmas that have an eligible form which is not started: as many as
+ * supply `cardCount` cards within their daily limits, or else all of them.
+ */
 export async function readUnstartedLemmas(
   reader: SqlReader,
   scope: StudyScope,
-  limit: number,
+  cardCount: number,
 ): Promise<UnstartedLemma[]> {
-  // A verb occurs in two decks, Verbs and Participles.
-  const countsByLemmaKey = new Map<number, number>();
+  let lemmas: UnstartedLemma[] = [];
+  // No later deck is read beyond the rank at which the earlier ones supply enough cards.
+  let lastRank = MAX_FREQUENCY_RANK;
   for (const filter of scope.filters) {
-    for (const [lemmaKey, availableCount] of await readDeckLemmas(reader, filter, limit)) {
-      countsByLemmaKey.set(lemmaKey, (countsByLemmaKey.get(lemmaKey) ?? 0) + availableCount);
-    }
+    const maxRank = Math.min(filter.maxRank, lastRank);
+    lemmas = mergeLemmas(lemmas, await readDeckLemmas(reader, { ...filter, maxRank }, cardCount));
+    lastRank = findLastNeededRank(lemmas, cardCount);
+    lemmas = lemmas.filter((lemma) => lemma.rank <= lastRank);
   }
-  return [...countsByLemmaKey]
-    .map(([lemmaKey, availableCount]) => ({ lemmaKey, availableCount }))
-    .sort((first, second) => first.lemmaKey - second.lemmaKey)
-    .slice(0, limit);
+  return lemmas;
+}
+
+/** Returns the lemmas in rank order. A verb occurs in two decks, Verbs and Participles. */
+function mergeLemmas(lemmas: UnstartedLemma[], rows: DeckLemmaRow[]): UnstartedLemma[] {
+  const lemmasByKey = new Map(lemmas.map((lemma) => [lemma.lemmaKey, lemma]));
+  for (const [lemmaKey, rank, deckCount] of rows) {
+    const availableCount = (lemmasByKey.get(lemmaKey)?.availableCount ?? 0) + deckCount;
+    lemmasByKey.set(lemmaKey, { lemmaKey, rank, availableCount });
+  }
+  return [...lemmasByKey.values()].sort((first, second) => first.rank - second.rank);
+}
+
+function findLastNeededRank(lemmas: UnstartedLemma[], cardCount: number): number {
+  let suppliedCount = 0;
+  for (const { rank, availableCount } of lemmas) {
+    suppliedCount += Math.min(availableCount, DAILY_LIMIT_PER_LEMMA);
+    if (suppliedCount >= cardCount) return rank;
+  }
+  return MAX_FREQUENCY_RANK;
 }
 
 /** Subtracts each lemma's matching started cards from its matching forms. */
@@ -46,12 +72,12 @@ function readDeckLemmas(
   reader: SqlReader,
   filter: ResolvedFilter,
   limit: number,
-): Promise<[lemmaKey: number, availableCount: number][]> {
+): Promise<DeckLemmaRow[]> {
   const matchingLemmas = createMatchingLemmasQuery(filter);
   return queryJsonArray(
     reader,
-    `SELECT json_group_array(json_array(lemma_key, available_count)) FROM (
-       SELECT lemma_key,
+    `SELECT json_group_array(json_array(lemma_key, frequency_rank, available_count)) FROM (
+       SELECT lemma_key, frequency_rank,
               form_count - iif(started_count, ${getStartedCountSql(filter)}, 0) AS available_count
        FROM (${matchingLemmas.sql}) AS matching_lemmas LEFT JOIN lemma_totals USING (lemma_key)
        WHERE available_count > 0 AND lemma_key NOT IN (${SUSPENDED_LEMMA_KEYS})

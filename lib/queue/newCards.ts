@@ -53,6 +53,18 @@ async function readLemmaKeysStartedToday(
   return rows.map((row) => row.lemma_key);
 }
 
+/** SQLite has no per-row LIMIT, so this takes the largest quota for each row of `quotas`. */
+const FIRST_UNSTARTED_SLOTS = `
+  SELECT slot_key FROM forms
+  WHERE lemma_key = quotas.lemma_key
+    AND (is_common OR +slot_key IN (SELECT value FROM json_each($allFormsSlotKeys)))
+    AND ${HAS_LISTED_SLOT}
+    AND NOT EXISTS (
+      SELECT 1 FROM cards
+      WHERE cards.lemma_key = forms.lemma_key AND cards.slot_key = forms.slot_key AND state != 'new'
+    )
+  ORDER BY study_order LIMIT $maxCardCount`;
+
 /** Returns the first `cardCount` eligible, unstarted forms of each lemma in `quotas`. */
 async function readUnstartedForms(
   reader: SqlReader,
@@ -68,19 +80,14 @@ async function readUnstartedForms(
        SELECT lemma_key, slot_key, card_count,
               row_number() OVER (PARTITION BY lemma_key ORDER BY study_order) AS position
        FROM quotas CROSS JOIN forms USING (lemma_key)
-       WHERE (is_common OR +slot_key IN (SELECT value FROM json_each($allFormsSlotKeys)))
-         AND ${HAS_LISTED_SLOT}
-         AND NOT EXISTS (
-           SELECT 1 FROM cards
-           WHERE cards.lemma_key = forms.lemma_key AND cards.slot_key = forms.slot_key
-             AND state != 'new'
-         )
+       WHERE slot_key IN (${FIRST_UNSTARTED_SLOTS})
      )
      SELECT lemma_id, code, deck
      FROM unstarted_forms CROSS JOIN lemmas USING (lemma_key) CROSS JOIN slots USING (slot_key)
      WHERE position <= card_count ORDER BY lemma_key, position`,
     {
       $quotas: JSON.stringify(quotas),
+      $maxCardCount: Math.max(0, ...quotas.map((quota) => quota.cardCount)),
       $slotKeys: serializeSlotKeys(filters),
       $allFormsSlotKeys: serializeSlotKeys(filters.filter((filter) => filter.formScope === 'all')),
     },

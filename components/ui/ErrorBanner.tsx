@@ -39,6 +39,8 @@ export function ErrorBanner({ message, action }: ErrorBannerProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   banner: {
+    // As tall as a tab's header, which a floating banner covers.
+    minHeight: MIN_TOUCH_SIZE + 2 * SPACE.sm,
     paddingHorizontal: SPACE.md,
     flexDirection: 'row',
     alignItems: 'center',

@@ -67,7 +67,6 @@ export function AnswerEditor({ turn, isOpen, guardTap, onSubmit }: AnswerEditorP
         />
       )}
       <View collapsable={false} aria-hidden={!isOpen} style={!isOpen && styles.closed}>
-        {' '}
         <GreekKeyboard
           language={turn.lemma.language}
           field={wasOpen ? field : EMPTY_FIELD}

@@ -1,4 +1,4 @@
-import { getOrCreateValue, memoize } from './memoize';
+import { getOrCreateValue, memoizeFunction } from './memoize';
 
 describe('getOrCreateValue', () => {
   it.each([0, false, null])('returns the cached value %s', (cachedValue) => {
@@ -6,9 +6,9 @@ describe('getOrCreateValue', () => {
   });
 });
 
-describe('memoize', () => {
+describe('memoizeFunction', () => {
   it('returns the result for each text', () => {
-    const countLetters = memoize((text) => text.length);
+    const countLetters = memoizeFunction((text) => text.length);
 
     expect(['ω', 'εις', 'ω'].map(countLetters)).toEqual([1, 3, 1]);
   });
@@ -16,7 +16,7 @@ describe('memoize', () => {
   it('computes the result for a repeated text once', () => {
     const countLetters = jest.fn((text) => text.length);
 
-    ['ω', 'ω'].forEach(memoize(countLetters));
+    ['ω', 'ω'].forEach(memoizeFunction(countLetters));
 
     expect(countLetters).toHaveBeenCalledTimes(1);
   });

@@ -19,7 +19,9 @@ export function getOrCreateValue<Key, Value>(
 }
 
 /** Returns a function that calls `computeValue` once per text. Its callers share each result. */
-export function memoize<Value>(computeValue: (text: string) => Value): (text: string) => Value {
+export function memoizeFunction<Value>(
+  computeValue: (text: string) => Value,
+): (text: string) => Value {
   const cache = new Map<string, Value>();
   return (text) => getOrCreateValue(cache, text, computeValue);
 }

@@ -3,7 +3,7 @@ import { createSearchKey } from '@/lib/greek/searchKey';
 import { getMainWord } from '@/lib/lexicon/searchMainWord';
 
 import { removeGrammarLabels, splitSenses } from '../glosses/glossColumns';
-import { getOrCreateValue, memoize } from '../memoize';
+import { getOrCreateValue, memoizeFunction } from '../memoize';
 import type { InflectedForm, LexiconEntry } from '../types';
 import { KeyRegistry } from './keyRegistry';
 import type { RankedLemma } from './rankedLemmas';
@@ -48,8 +48,8 @@ function splitWordAt(word: string, index: number): SplitWord {
 }
 
 /** Stems and endings recur in many forms, and Unicode normalization is slow. */
-const getStemKey = memoize(createSearchKey);
-const getEndingKey = memoize(createSearchKey);
+const getStemKey = memoizeFunction(createSearchKey);
+const getEndingKey = memoizeFunction(createSearchKey);
 
 /** Any split gives the same search results. Splitting at the ending makes the index smallest. */
 function splitFormKeys(

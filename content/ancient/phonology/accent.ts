@@ -1,4 +1,4 @@
-import { memoize } from '@/content/memoize';
+import { memoizeFunction } from '@/content/memoize';
 import { ACUTE, CIRCUMFLEX, MACRON } from '@/lib/greek/diacritics';
 
 import {
@@ -34,7 +34,7 @@ const DOUBLE_CONSONANT_END_PATTERN = /[ξψ]$/;
 const UNMARKED_VOWEL_PATTERN = /^[αιυ][\u0300-\u0342]*$/;
 
 /** Memoized, because it is called with the ending of every form. */
-export const hasAccent = memoize((text) => ACCENT_PATTERN.test(text.normalize('NFD')));
+export const hasAccent = memoizeFunction((text) => ACCENT_PATTERN.test(text.normalize('NFD')));
 
 /** Returns the first accent of `word`, or null if it has none. */
 export function findAccent(word: string): Accent | null {

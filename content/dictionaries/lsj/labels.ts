@@ -1,4 +1,4 @@
-import { memoize } from '../../memoize';
+import { memoizeFunction } from '../../memoize';
 
 /** What LSJ says about the use of a sense, with its abbreviations spelled out. */
 export interface Labels {
@@ -103,7 +103,7 @@ export function readConstruction(text: string): string | undefined {
 }
 
 /** Returns the labels in `introduction`, the roman text that precedes a translation. */
-export const readLabels = memoize((introduction): Readonly<Labels> => ({
+export const readLabels = memoizeFunction((introduction): Readonly<Labels> => ({
   voice: findLabel(VOICE_LABELS, introduction),
   wordClass: findLabel(WORD_CLASS_LABELS, introduction),
   construction: readConstruction(introduction),
